@@ -1,0 +1,63 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware import Middleware
+from starlette.middleware.cors import CORSMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
+
+from cochonnet.core.database import Database
+from cochonnet.core.error_handlers import EXCEPTION_HANDLERS
+from cochonnet.core.errors import ErrorResponse, InvalidRequestError, describe_errors
+from cochonnet.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from cochonnet.core.settings import Settings
+from cochonnet.routes import ROUTERS
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = FastAPI(
+        title="Cochonnet API",
+        version=version("cochonnet"),
+        docs_url=None,
+        redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False, "operation_spans": False},
+        lifespan=manage_resources,
+        middleware=list_middleware(settings),
+        exception_handlers=EXCEPTION_HANDLERS,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            **describe_errors(InvalidRequestError),
+            "default": {"model": ErrorResponse, "description": "Any other refusal or failure"},
+        },
+    )
+    app.state.settings = settings
+    app.state.database = Database(settings)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.database.close()
+
+
+def list_middleware(settings: Settings) -> list[Middleware]:
+    """List the middleware from outermost to innermost."""
+    return [
+        Middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies),
+        Middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Retry-After", "X-Request-Id", "Content-Disposition"],
+        ),
+        Middleware(RequestContextMiddleware),
+        Middleware(BodyLimitMiddleware),
+        # Level 1 keeps most of the size gain for a fraction of the default level's CPU time.
+        Middleware(GZipMiddleware, compresslevel=1),
+    ]

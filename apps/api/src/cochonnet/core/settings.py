@@ -1,0 +1,82 @@
+"""Configuration, read from environment variables and from a .env file in the working directory."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret")
+
+
+def split_comma_separated(value: object) -> object:
+    if isinstance(value, str):
+        return [item.strip() for item in value.split(",") if item.strip()]
+    return value
+
+
+def reject_weak_secret(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value()
+    if (
+        len(value) < MIN_SECRET_LENGTH
+        or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
+        or any(marker in value.lower() for marker in PLACEHOLDER_MARKERS)
+    ):
+        raise ValueError(f"expected at least {MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)")
+    return secret
+
+
+CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
+Origin = Annotated[str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of settings that migrations and data loading commands need."""
+
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
+    database_pool_size: PositiveInt = 10
+    database_timeout_seconds: float = Field(default=5, gt=0)
+
+
+class Settings(DatabaseSettings):
+    secret_key: Annotated[SecretStr, AfterValidator(reject_weak_secret)]
+    public_url: Origin
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    cors_origins: CommaSeparated = []
+    trusted_proxies: CommaSeparated = []
+    write_rate_limit_per_minute: PositiveInt = 120
+    sign_in_rate_limit_per_minute: PositiveInt = 300
+
+    web_app_directory: Path | None = None
+    ip_database_path: Path | None = None
+
+    ios_bundle_id: str = "app.cochonnet"
+    android_package_name: str = "app.cochonnet"
+    android_certificate_fingerprints: CommaSeparated = []
+
+    google_client_ids: CommaSeparated = []
+    apple_team_id: str | None = None
+    apple_services_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SecretStr | None = None
+
+    broker_url: str | None = None
+    push_gateway_url: str | None = None
+    push_gateway_secret: SecretStr | None = None
+
+    moderator_email: str | None = None
+    mail_sender: str = "cochonnet@localhost"
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None

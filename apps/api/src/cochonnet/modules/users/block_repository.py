@@ -1,0 +1,40 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cochonnet.modules.users.models import User, UserBlock
+
+
+def select_blocked_user_ids(blocker_id: UUID) -> Select[UUID]:
+    """Build the subquery of the users that blocker_id has blocked."""
+    return select(UserBlock.blocked_id).where(UserBlock.blocker_id == blocker_id)
+
+
+async def has_block(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> bool:
+    condition = exists().where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
+    return bool(await session.scalar(select(condition)))
+
+
+async def list_blocked_users(session: AsyncSession, blocker_id: UUID) -> Sequence[User]:
+    statement = (
+        select(User)
+        .join(UserBlock, UserBlock.blocked_id == User.id)
+        .where(UserBlock.blocker_id == blocker_id)
+        .order_by(UserBlock.created_at.desc(), User.display_name)
+    )
+    return (await session.scalars(statement)).all()
+
+
+async def add_block(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
+    await session.execute(
+        insert(UserBlock).values(blocker_id=blocker_id, blocked_id=blocked_id).on_conflict_do_nothing()
+    )
+
+
+async def delete_block(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
+    await session.execute(
+        delete(UserBlock).where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
+    )
