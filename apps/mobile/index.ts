@@ -1,0 +1,17 @@
+import "@expo/metro-runtime";
+
+import { ctx as routes } from "expo-router/_ctx";
+
+import { readServerUrls } from "@/config";
+import { registerApp } from "@/registerApp";
+import { createConfiguredAds } from "@/services/ads/createConfiguredAds";
+import { createDeviceServices } from "@/services/createDeviceServices";
+import { GoogleMapView } from "@/services/map/GoogleMapView";
+import { ProviderSignInButtons } from "@/services/signIn/ProviderSignInButtons";
+
+registerApp(routes, {
+  ...createDeviceServices(readServerUrls()),
+  ads: createConfiguredAds(),
+  MapView: GoogleMapView,
+  SignInButtons: ProviderSignInButtons
+});

@@ -1,0 +1,3 @@
+import type { seasonImport as english } from "../en/seasonImport";
+
+export const seasonImport: typeof english = {};

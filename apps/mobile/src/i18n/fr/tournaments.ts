@@ -1,0 +1,3 @@
+import type { tournaments as english } from "../en/tournaments";
+
+export const tournaments: typeof english = {};

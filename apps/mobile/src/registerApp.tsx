@@ -1,0 +1,16 @@
+import { registerRootComponent } from "expo";
+import { ExpoRoot, type ExpoRootProps } from "expo-router";
+
+import { ServicesProvider } from "@/providers/ServicesProvider";
+import type { Services } from "@/services/types";
+
+/** Starts the app with the routes and the services that an entry point hands in. */
+export function registerApp(routes: ExpoRootProps["context"], services: Services): void {
+  registerRootComponent(function App() {
+    return (
+      <ServicesProvider services={services}>
+        <ExpoRoot context={routes} />
+      </ServicesProvider>
+    );
+  });
+}

@@ -1,0 +1,94 @@
+import { tz, tzOffset } from "@date-fns/tz";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { t } from "i18next";
+
+import { getFormatLocale } from "@/i18n/locale";
+
+/** An instant and the zone of its pitch. Every pin and detail has this shape. */
+export interface ZonedStart {
+  startAt: string;
+  timeZone: string;
+}
+
+const dateStyles = {
+  time: { timeStyle: "short" },
+  longDay: { weekday: "long", day: "numeric", month: "long" },
+  longDayWithYear: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  shortDay: { weekday: "short", day: "numeric", month: "short" }
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Building a formatter is slow, and a list formats hundreds of dates. */
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Shifts the instant and formats it as UTC, because Hermes rejects some zone names that browsers know. */
+function formatInZone({ startAt, timeZone }: ZonedStart, style: keyof typeof dateStyles): string {
+  const key = `${getFormatLocale()} ${style}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(getFormatLocale(), { ...dateStyles[style], timeZone: "UTC" });
+  formatters.set(key, formatter);
+  const instant = new Date(startAt);
+  return formatter.format(instant.getTime() + tzOffset(timeZone, instant) * 60_000);
+}
+
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function countDaysUntil({ startAt, timeZone }: ZonedStart, now: Date): number {
+  return differenceInCalendarDays(startAt, now, { in: tz(timeZone) });
+}
+
+function getRelativeDayName(start: ZonedStart, now: Date): string | null {
+  const dayCount = countDaysUntil(start, now);
+  if (dayCount === 0) return t("date.today");
+  if (dayCount === 1) return t("date.tomorrow");
+  return dayCount === -1 ? t("date.yesterday") : null;
+}
+
+/** "18:00" */
+export function formatTime(start: ZonedStart): string {
+  return formatInZone(start, "time");
+}
+
+/** "Saturday 23 January", with the year when it is not the current one. For text that is read later. */
+export function formatAbsoluteDay(start: ZonedStart, now = new Date()): string {
+  const isThisYear = tz(start.timeZone)(start.startAt).getFullYear() === now.getFullYear();
+  return capitalizeFirstLetter(formatInZone(start, isThisYear ? "longDay" : "longDayWithYear"));
+}
+
+/** "Today", "Tomorrow" or "Saturday 23 January" */
+export function formatDay(start: ZonedStart, now = new Date()): string {
+  return getRelativeDayName(start, now) ?? formatAbsoluteDay(start, now);
+}
+
+/** "Today", "Tomorrow" or "Sat 23 Jan" */
+export function formatShortDay(start: ZonedStart, now = new Date()): string {
+  return getRelativeDayName(start, now) ?? capitalizeFirstLetter(formatInZone(start, "shortDay"));
+}
+
+/** "Today, 18:00" */
+export function formatDayAndTime(start: ZonedStart, now = new Date()): string {
+  return `${formatDay(start, now)}, ${formatTime(start)}`;
+}
+
+/** "In 3 hours", or null once started. */
+export function formatCountdown(start: ZonedStart, now = new Date()): string | null {
+  const minuteCount = differenceInMinutes(start.startAt, now, { roundingMethod: "ceil" });
+  if (minuteCount <= 0) return null;
+  if (minuteCount < 60) return t("date.inMinutes", { count: minuteCount });
+  if (minuteCount < 24 * 60) return t("date.inHours", { count: Math.round(minuteCount / 60) });
+  return t("date.inDays", { count: Math.max(1, countDaysUntil(start, now)) });
+}
+
+/** "Local time at the pitch (UTC+7)", or null when the device shows the same time. */
+export function formatTimeZoneHint({ startAt, timeZone }: ZonedStart): string | null {
+  const instant = new Date(startAt);
+  const offsetMinutes = tzOffset(timeZone, instant);
+  if (offsetMinutes === -instant.getTimezoneOffset()) return null;
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  const offset = `${offsetMinutes < 0 ? "−" : "+"}${hours}${minutes ? `:${minutes}` : ""}`;
+  return t("date.pitchTimeZone", { offset });
+}

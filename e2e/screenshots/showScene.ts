@@ -1,0 +1,29 @@
+import type { Page } from "@playwright/test";
+
+import { en } from "../../apps/mobile/src/i18n/en";
+import { fr } from "../../apps/mobile/src/i18n/fr";
+import { openApp } from "../support/app";
+import type { Scene } from "./scene";
+import type { Variant } from "./variants";
+
+const DEFAULT_FONT_SIZE = 16;
+
+export async function showScene(page: Page, scene: Scene, variant: Variant): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Page.setFontSizes", {
+    fontSizes: { standard: DEFAULT_FONT_SIZE * variant.textScale }
+  });
+  await page.emulateMedia({ colorScheme: variant.colorScheme, reducedMotion: "reduce" });
+  await scene.show({
+    page,
+    messages: variant.locale === "fr-FR" ? fr : en,
+    open: (path, { user, stores } = {}) =>
+      openApp(page, path, {
+        user,
+        stores: { ...stores, settings: { palette: variant.palette, ...stores?.settings } }
+      })
+  });
+  await page.waitForFunction(
+    () => document.fonts.status === "loaded" && [...document.images].every((image) => image.complete)
+  );
+}

@@ -1,0 +1,28 @@
+import { spawnSync } from "node:child_process";
+
+import which from "which";
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+export function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+export function checkServerPrerequisites(): void {
+  if (!which.sync("poetry", { nothrow: true })) {
+    exitWithMessage("Poetry is not on PATH. Install Poetry 2, then run: poetry -C apps/api install");
+  }
+  const importCheck = spawnSync("poetry", ["-C", "apps/api", "run", "python", "-c", "import cochonnet"]);
+  if (importCheck.status !== 0) {
+    exitWithMessage("The server's packages are not installed. Run: poetry -C apps/api install");
+  }
+}
+
+export function findChromium(): string {
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
+  const path = candidates.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  return (
+    path ?? exitWithMessage("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.")
+  );
+}
