@@ -1,0 +1,12 @@
+from typing import Annotated
+
+from fastapi import Header
+
+IdempotencyKey = Annotated[
+    str | None,
+    Header(
+        alias="Idempotency-Key",
+        pattern=r"^[!-~]{1,128}$",
+        description="A retry with the same key returns the item that the first request created.",
+    ),
+]

@@ -1,0 +1,89 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    Row,
+    Subquery,
+    Text,
+    any_,
+    bindparam,
+    func,
+    literal,
+    select,
+    tuple_,
+    union,
+    union_all,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cochonnet.core.cursor import SortKey
+from cochonnet.core.sql_json import serialize_row
+from cochonnet.modules.agenda.schemas import AgendaRole
+from cochonnet.modules.change_marks.models import ChangeKind, ChangeMark
+from cochonnet.modules.games.detail_repository import GAME_DETAILS
+from cochonnet.modules.games.models import Game, Participant
+from cochonnet.modules.tournaments.models import Tournament, TournamentFollower
+
+_game_details_statement = select(
+    GAME_DETAILS.c.id,
+    func.coalesce(GAME_DETAILS.c.role, AgendaRole.REMOVED.value),
+    serialize_row(GAME_DETAILS),
+).where(GAME_DETAILS.c.id == any_(bindparam("game_ids", type_=ARRAY(Text))))
+
+
+async def list_entries(
+    session: AsyncSession, user_id: UUID, *, is_past: bool, now: datetime, after: SortKey | None, limit: int
+) -> Sequence[Row[str, str, datetime]]:
+    """Return `(kind, id, start_at)` rows: upcoming ones soonest first, or past ones newest first."""
+    entries = _select_entries(user_id, is_past=is_past)
+    start_at, item_id = entries.c.start_at, entries.c.id
+    statement = select(entries.c.kind, item_id, start_at).limit(limit)
+    if is_past:
+        statement = statement.where(start_at <= now).order_by(start_at.desc(), item_id.desc())
+    else:
+        statement = statement.where(start_at > now).order_by(start_at, item_id)
+    if after:
+        key = tuple_(start_at, item_id)
+        statement = statement.where(key < after if is_past else key > after)
+    return (await session.execute(statement)).all()
+
+
+async def list_serialized_games(
+    session: AsyncSession, game_ids: list[str], *, viewer_id: UUID, now: datetime
+) -> Sequence[Row[str, str, str]]:
+    """Return `(id, AgendaRole, JSON of GameDetail)` rows."""
+    parameters = {"game_ids": game_ids, "viewer_id": viewer_id, "now": now}
+    return (await session.execute(_game_details_statement, parameters)).all()
+
+
+async def list_unseen_changes(session: AsyncSession, user_id: UUID) -> dict[tuple[str, str], list[str]]:
+    """Return the ChangeKind values of each `(kind, id)` that has any."""
+    statement = (
+        select(ChangeMark.item_kind, ChangeMark.item_id, func.array_agg(ChangeMark.change))
+        .where(ChangeMark.user_id == user_id)
+        .group_by(ChangeMark.item_kind, ChangeMark.item_id)
+    )
+    return {(kind, item_id): sorted(changes) for kind, item_id, changes in await session.execute(statement)}
+
+
+def _select_entries(user_id: UUID, *, is_past: bool) -> Subquery:
+    participations = select(Participant.game_id).where(Participant.user_id == user_id)
+    removals = select(ChangeMark.item_id).where(
+        ChangeMark.user_id == user_id, ChangeMark.item_kind == "game", ChangeMark.change == ChangeKind.REMOVED
+    )
+    # The past holds only the games that the user had a seat in.
+    game_ids = participations.where(~Participant.is_waiting) if is_past else union(participations, removals)
+    tournament_ids = union(
+        select(Tournament.id).where(Tournament.announcer_id == user_id),
+        select(TournamentFollower.tournament_id).where(TournamentFollower.user_id == user_id),
+    )
+    return union_all(
+        select(literal("game").label("kind"), Game.id, Game.start_at).where(
+            Game.id.in_(game_ids), ~Game.is_hidden
+        ),
+        select(literal("tournament"), Tournament.id, Tournament.start_at).where(
+            Tournament.id.in_(tournament_ids), ~Tournament.is_hidden
+        ),
+    ).subquery()

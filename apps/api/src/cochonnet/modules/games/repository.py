@@ -1,0 +1,68 @@
+"""Game writes. Every change to a game or its participants first locks the game's row.
+
+Locks are taken in one order, which rules out deadlocks: the acting user, games by id, tournaments by id.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from cochonnet.modules.games.models import IS_LISTED, Game, Participant
+
+
+async def add_games(session: AsyncSession, games: Sequence[Game]) -> None:
+    session.add_all(games)
+    await session.flush()
+
+
+async def find_game_id(session: AsyncSession, *, organizer_id: UUID, idempotency_key: str) -> str | None:
+    return await session.scalar(
+        select(Game.id).where(Game.organizer_id == organizer_id, Game.idempotency_key == idempotency_key)
+    )
+
+
+async def lock_game(session: AsyncSession, game_id: str) -> Game | None:
+    return next(iter(await _lock_games(session, Game.id == game_id, ~Game.is_hidden)), None)
+
+
+async def lock_user_games(session: AsyncSession, user_id: UUID) -> Sequence[Game]:
+    """Lock the games that the user organizes, plays or waits in, past ones included."""
+    return await _lock_games(session, Game.id.in_(_select_user_game_ids(user_id)))
+
+
+async def lock_upcoming_user_games(session: AsyncSession, user_id: UUID, *, now: datetime) -> Sequence[Game]:
+    return await _lock_games(
+        session, Game.id.in_(_select_user_game_ids(user_id)), Game.start_at > now, ~Game.is_cancelled
+    )
+
+
+async def archive_games(session: AsyncSession, *, started_before: datetime) -> None:
+    """Skip locked rows instead of waiting for them out of id order; the next run archives those."""
+    started_ids = (
+        select(Game.id)
+        .where(IS_LISTED, Game.start_at < started_before)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    statement = update(Game).where(Game.id.in_(started_ids)).values(is_archived=True)
+    await session.execute(statement, execution_options={"synchronize_session": False})
+
+
+def _select_user_game_ids(user_id: UUID) -> Select[str]:
+    return select(Participant.game_id).where(Participant.user_id == user_id)
+
+
+async def _lock_games(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Game]:
+    # selectinload reads the participants in a second statement. A join would read them from the snapshot
+    # taken before waiting for the lock, and miss the previous holder's changes.
+    statement = (
+        select(Game)
+        .where(*conditions)
+        .order_by(Game.id)
+        .with_for_update(key_share=True)
+        .options(selectinload(Game.participants))
+    )
+    return (await session.scalars(statement)).all()
