@@ -1,0 +1,35 @@
+import { memo, useEffect, useReducer, useState } from "react";
+import { Marker } from "react-native-maps";
+
+import { convertToLatLng } from "./latLng";
+import { areMarkerPropsEqual, MarkerRedrawContext } from "./overlays";
+import type { MarkerViewProps } from "./types";
+
+const CAPTURE_DURATION_MS = 500;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/** `tracksViewChanges` captures a bitmap on every frame, so it is on only just after the content changes. */
+export const GoogleMarker = memo(function GoogleMarker({ marker, onPress }: MarkerViewProps) {
+  const [redrawCount, requestRedraw] = useReducer((count: number) => count + 1, 0);
+  const [capturedRevision, setCapturedRevision] = useState<string | null>(null);
+  const revision = `${marker.contentKey}:${redrawCount}`;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCapturedRevision(revision), CAPTURE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [revision]);
+
+  return (
+    <Marker
+      accessibilityLabel={marker.label}
+      accessibilityRole="button"
+      anchor={CENTER_ANCHOR}
+      coordinate={convertToLatLng(marker.coordinates)}
+      onPress={() => onPress?.(marker.id)}
+      tracksViewChanges={capturedRevision !== revision}
+      zIndex={marker.zIndex}
+    >
+      <MarkerRedrawContext value={requestRedraw}>{marker.content}</MarkerRedrawContext>
+    </Marker>
+  );
+}, areMarkerPropsEqual);
