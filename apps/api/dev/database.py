@@ -17,9 +17,11 @@ def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, then migrate it."""
     database_name = _get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
+        # The development API and worker start together; the lock ends with the connection.
+        connection.execute("SELECT pg_advisory_lock(hashtext(%s))", [database_name])
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [database_name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
-    command.upgrade(create_alembic_config(database_url), "head")
+        command.upgrade(create_alembic_config(database_url), "head")
 
 
 def drop_database(database_url: str) -> None:

@@ -4,13 +4,15 @@ import json
 from pathlib import Path
 
 from cochonnet.app import create_app
+from cochonnet.modules.auth.service import IdentityServices
 from dev.settings import DevSettings
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 
 def render_openapi() -> str:
-    return json.dumps(create_app(DevSettings()).openapi(), indent=2, ensure_ascii=False) + "\n"
+    app = create_app(DevSettings(), IdentityServices(jwks_clients={}))
+    return json.dumps(app.openapi(), indent=2, ensure_ascii=False) + "\n"
 
 
 if __name__ == "__main__":

@@ -17,7 +17,7 @@ from dev.database import drop_database, prepare_database, replace_database_name
 from dev.settings import DEFAULT_DATABASE_URL
 from tests.support.settings import FROZEN_TIME, build_settings
 
-pytest_plugins = ["tests.support.users", "tests.support.outbox"]
+pytest_plugins = ["tests.support.identity", "tests.support.users", "tests.support.outbox"]
 
 
 @pytest.fixture(scope="session")
@@ -37,8 +37,8 @@ def settings(database_url):
 
 
 @pytest.fixture(scope="session")
-async def app(settings):
-    application = create_app(settings)
+async def app(settings, identity_services):
+    application = create_app(settings, identity_services)
     async with application.router.lifespan_context(application):
         yield application
 
@@ -66,12 +66,12 @@ async def client(app, database):
 
 
 @pytest.fixture
-async def create_client(database_url, database):
+async def create_client(database_url, database, identity_services):
     """Start another application with different settings on the same database, and return its client."""
     async with AsyncExitStack() as stack:
 
-        async def create(**overrides):
-            application = create_app(build_settings(**{"database_url": database_url, **overrides}))
+        async def create(*, services=identity_services, **overrides):
+            application = create_app(build_settings(**{"database_url": database_url, **overrides}), services)
             await stack.enter_async_context(application.router.lifespan_context(application))
             http_client = AsyncClient(transport=ASGITransport(application), base_url="http://test")
             return await stack.enter_async_context(http_client)

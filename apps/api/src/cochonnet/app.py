@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 from starlette.middleware import Middleware
 from starlette.middleware.cors import CORSMiddleware
@@ -12,16 +13,20 @@ from cochonnet.core.database import Database
 from cochonnet.core.error_handlers import EXCEPTION_HANDLERS
 from cochonnet.core.errors import ErrorResponse, InvalidRequestError, describe_errors
 from cochonnet.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from cochonnet.core.openapi import add_openapi_components
 from cochonnet.core.settings import Settings
+from cochonnet.modules.auth.service import IdentityServices
+from cochonnet.modules.live_events.schemas import MESSAGE_SCHEMAS
 from cochonnet.routes import ROUTERS
 
+logger = structlog.get_logger()
 
-def create_app(settings: Settings) -> FastAPI:
+
+def create_app(settings: Settings, identity_services: IdentityServices) -> FastAPI:
     app = FastAPI(
         title="Cochonnet API",
         version=version("cochonnet"),
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
         telemetry={"tracing": False, "metrics": False, "logs": False, "operation_spans": False},
         lifespan=manage_resources,
         middleware=list_middleware(settings),
@@ -33,14 +38,17 @@ def create_app(settings: Settings) -> FastAPI:
         },
     )
     app.state.settings = settings
+    app.state.identity_services = identity_services
     app.state.database = Database(settings)
     for router in ROUTERS:
         app.include_router(router)
+    add_openapi_components(app, MESSAGE_SCHEMAS)
     return app
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    logger.info("api_started", public_url=app.state.settings.public_url)
     yield
     await app.state.database.close()
 

@@ -6,9 +6,13 @@ import asyncpg
 from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
-from cochonnet.core.settings import DatabaseSettings
+from cochonnet.core.settings import DatabaseSettings, load_settings
 
 ResultT = TypeVar("ResultT")
+
+
+class DatabaseConnectionError(ConnectionError):
+    """PostgreSQL is unreachable or refused the connection."""
 
 
 def replace_url_driver(database_url: str, driver_name: str) -> str:
@@ -26,12 +30,21 @@ class Database:
 
     async def connect_driver(self) -> "asyncpg.Connection[asyncpg.Record]":
         """Open a connection outside the pools. asyncpg parses the URL, so libpq options like sslmode work."""
-        return await asyncpg.connect(
-            replace_url_driver(self._settings.database_url, "postgresql"),
-            timeout=self._settings.database_timeout_seconds,
-            # JIT compilation costs more than it saves on queries of a few milliseconds.
-            server_settings={"jit": "off", "timezone": "UTC"},
-        )
+        try:
+            return await asyncpg.connect(
+                replace_url_driver(self._settings.database_url, "postgresql"),
+                timeout=self._settings.database_timeout_seconds,
+                # JIT compilation costs more than it saves on queries of a few milliseconds.
+                server_settings={"jit": "off", "timezone": "UTC"},
+            )
+        except (OSError, asyncpg.PostgresError) as error:
+            raise DatabaseConnectionError(
+                f"Cannot connect to PostgreSQL at DATABASE_URL: {error!r}"
+            ) from error
+
+    async def run_transaction(self, operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+        async with self.session_factory.begin() as session:
+            return await operation(session)
 
     async def close(self) -> None:
         await self.engine.dispose()
@@ -49,17 +62,28 @@ class Database:
         )
 
 
-def run_in_transaction(
-    operation: Callable[[AsyncSession], Awaitable[ResultT]], settings: DatabaseSettings | None = None
+def run_with_database(
+    operation: Callable[[Database], Awaitable[ResultT]], settings: DatabaseSettings
 ) -> ResultT:
-    """Run operation in one transaction from synchronous code, such as a command or a job."""
+    """Run operation from synchronous code, on an event loop and pools of its own."""
 
     async def run_operation() -> ResultT:
-        database = Database(settings or DatabaseSettings())
+        database = Database(settings)
         try:
-            async with database.session_factory.begin() as session:
-                return await operation(session)
+            return await operation(database)
         finally:
             await database.close()
 
     return asyncio.run(run_operation())
+
+
+def run_in_transaction(
+    operation: Callable[[AsyncSession], Awaitable[ResultT]], settings: DatabaseSettings | None = None
+) -> ResultT:
+    """Run a command's operation in one transaction, or exit with one line if PostgreSQL is unreachable."""
+    try:
+        return run_with_database(
+            lambda database: database.run_transaction(operation), settings or load_settings(DatabaseSettings)
+        )
+    except DatabaseConnectionError as error:
+        raise SystemExit(str(error)) from None

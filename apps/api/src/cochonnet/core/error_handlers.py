@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any, get_args
 
-import asyncpg
 import structlog
 from fastapi.exceptions import RequestValidationError
 from pydantic_core import ErrorType
@@ -106,5 +105,5 @@ def _is_transient_failure(exception: BaseException | None) -> bool:
         return exception.connection_invalidated or _is_transient_failure(exception.orig)
     sqlstate = getattr(exception, "sqlstate", None) or ""
     return sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES) or isinstance(
-        exception, OSError | PoolTimeoutError | asyncpg.ConnectionDoesNotExistError
+        exception, ConnectionError | PoolTimeoutError
     )

@@ -1,14 +1,28 @@
 """Configuration, read from environment variables and from a .env file in the working directory."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self, TypeVar
 
-from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret")
+DEPENDENT_SETTINGS = {
+    "push_gateway_url": ["push_gateway_secret"],
+    "smtp_host": ["moderator_email"],
+    "smtp_username": ["smtp_password"],
+    "apple_private_key": ["apple_team_id", "apple_key_id"],
+}
 
 
 def split_comma_separated(value: object) -> object:
@@ -46,10 +60,9 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: Annotated[SecretStr, AfterValidator(reject_weak_secret)]
-    public_url: Origin
-
     host: str = "127.0.0.1"
     port: int = 8000
+    public_url: Origin
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     cors_origins: CommaSeparated = []
     trusted_proxies: CommaSeparated = []
@@ -57,6 +70,7 @@ class Settings(DatabaseSettings):
     sign_in_rate_limit_per_minute: PositiveInt = 300
 
     web_app_directory: Path | None = None
+    web_extra_origins: CommaSeparated = []
     ip_database_path: Path | None = None
 
     ios_bundle_id: str = "app.cochonnet"
@@ -80,3 +94,25 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def check_dependent_settings(self) -> Self:
+        for name, required_names in DEPENDENT_SETTINGS.items():
+            missing_names = [required.upper() for required in required_names if not getattr(self, required)]
+            if getattr(self, name) and missing_names:
+                raise ValueError(f"{name.upper()} requires {' and '.join(missing_names)}")
+        return self
+
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the settings, or exit with one line that names each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            ": ".join([*(str(name).upper() for name in item["loc"]), item["msg"]]) for item in error.errors()
+        ]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

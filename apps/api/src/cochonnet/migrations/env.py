@@ -2,6 +2,7 @@ import importlib
 
 from alembic import context
 from sqlalchemy import NullPool, create_engine
+from sqlalchemy.exc import OperationalError
 
 from cochonnet.core.database import replace_url_driver
 from cochonnet.core.models import Base
@@ -18,7 +19,13 @@ def is_application_object(name: str | None, object_type: str, _parent_names: obj
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 engine = create_engine(replace_url_driver(database_url, "postgresql+psycopg"), poolclass=NullPool)
-with engine.connect() as connection:
+try:
+    connection = engine.connect()
+except OperationalError as error:
+    reason = str(error.orig).splitlines()[0]
+    raise SystemExit(f"Cannot connect to PostgreSQL at DATABASE_URL: {reason}") from None
+
+with connection:
     context.configure(
         connection=connection, target_metadata=Base.metadata, include_name=is_application_object
     )

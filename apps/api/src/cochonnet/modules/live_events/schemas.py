@@ -3,6 +3,7 @@
 from typing import Annotated, Literal
 
 from pydantic import Field
+from pydantic.json_schema import JsonSchemaMode
 
 from cochonnet.core.schemas import Schema
 
@@ -34,3 +35,10 @@ class LiveChangeEvent(Schema):
     type: ItemKind
     id: str
     cells: list[str] = Field(description="The 5-character cell of the pitch; both cells when it moved")
+
+
+MESSAGE_SCHEMAS: list[tuple[type[Schema], JsonSchemaMode]] = [
+    (LiveSubscription, "validation"),
+    (LiveSubscribedEvent, "serialization"),
+    (LiveChangeEvent, "serialization"),
+]

@@ -9,6 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from cochonnet.core.clock import get_current_time
 from cochonnet.core.models import Base
 
+Payload = dict[str, str]
+
 
 class Platform(StrEnum):
     IOS = "ios"
@@ -39,6 +41,6 @@ class OutboxMessage(Base):
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     kind: Mapped[MessageKind] = mapped_column(Text)
-    payload: Mapped[dict[str, str]] = mapped_column(JSONB)
+    payload: Mapped[Payload] = mapped_column(JSONB)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

@@ -6,7 +6,7 @@ from sqlalchemy import ARRAY, Uuid, any_, delete, exists, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from cochonnet.modules.notifications.models import Device, MessageKind, OutboxMessage, Platform
+from cochonnet.modules.notifications.models import Device, MessageKind, OutboxMessage, Payload, Platform
 from cochonnet.modules.users.models import UserSession
 
 
@@ -39,7 +39,7 @@ async def delete_device(session: AsyncSession, token: str) -> None:
     await session.execute(delete(Device).where(Device.token == token))
 
 
-async def add_messages(session: AsyncSession, kind: MessageKind, payloads: Iterable[dict[str, str]]) -> None:
+async def add_messages(session: AsyncSession, kind: MessageKind, payloads: Iterable[Payload]) -> None:
     rows = [{"kind": kind, "payload": payload} for payload in payloads]
     if rows:
         await session.execute(insert(OutboxMessage), rows)

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.modules.notifications import repository
-from cochonnet.modules.notifications.models import Device, MessageKind
+from cochonnet.modules.notifications.models import Device, MessageKind, Payload
 from cochonnet.modules.notifications.notices import Notice, render_notice
 from cochonnet.modules.notifications.schemas import DeviceRegistration
 
@@ -36,7 +36,7 @@ async def enqueue_moderator_mail(session: AsyncSession, *, subject: str, body: s
     await repository.add_messages(session, MessageKind.MAIL, [{"subject": single_line_subject, "body": body}])
 
 
-def _build_push_payload(device: Device, notice: Notice) -> dict[str, str]:
+def _build_push_payload(device: Device, notice: Notice) -> Payload:
     text = render_notice(notice, device.locale)
     return {
         "token": device.token,
