@@ -1,0 +1,1 @@
+"""Draws the posters of the sample tournaments."""

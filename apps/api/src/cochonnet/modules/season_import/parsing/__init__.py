@@ -1,0 +1,1 @@
+"""Turns the bytes of a season file into rows of typed values. No database access."""
