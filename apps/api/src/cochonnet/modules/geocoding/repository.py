@@ -1,0 +1,79 @@
+"""Reads of the place tables."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import BigInteger, Double, Row, Select, Text, any_, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from cochonnet.modules.geocoding.distance import calculate_distance_km
+from cochonnet.modules.geocoding.models import IS_TOWN, Place, PlaceKey
+from cochonnet.modules.geocoding.records import KeyKind, PlaceRecord, Point
+
+PLACE_COLUMNS = [Place.__table__.c[field] for field in PlaceRecord._fields]
+
+
+def to_place_record(row: Row[*tuple[Any, ...]]) -> PlaceRecord:
+    """Convert a row that starts with PLACE_COLUMNS."""
+    return PlaceRecord._make(row[: len(PLACE_COLUMNS)])
+
+
+async def count_places(session: AsyncSession, source: str) -> int:
+    return (await session.scalars(select(func.count()).where(Place.source == source))).one()
+
+
+async def list_existing_ids(session: AsyncSession, place_ids: list[int]) -> set[int]:
+    statement = select(Place.id).where(Place.id == any_(literal(place_ids, ARRAY(BigInteger))))
+    return set(await session.scalars(statement))
+
+
+async def list_nearest_towns(
+    session: AsyncSession | AsyncConnection, point: Point, *, limit: int
+) -> list[PlaceRecord]:
+    rows = await session.execute(_select_towns_by_distance(point.lat, point.lng).limit(limit))
+    return sorted(map(to_place_record, rows), key=lambda town: calculate_distance_km(point, town))
+
+
+async def map_nearest_towns(session: AsyncSession, places: Sequence[PlaceRecord]) -> dict[int, PlaceRecord]:
+    """Return, by id, the nearest town in the country of each of `places`."""
+    origins = (
+        func.unnest(
+            literal([place.id for place in places], ARRAY(BigInteger)),
+            literal([place.lat for place in places], ARRAY(Double)),
+            literal([place.lng for place in places], ARRAY(Double)),
+            literal([place.country_code for place in places], ARRAY(Text)),
+        )
+        .table_valued("id", "lat", "lng", "country_code")
+        .render_derived()
+    )
+    town = (
+        _select_towns_by_distance(origins.c.lat, origins.c.lng)
+        .where(Place.country_code == origins.c.country_code)
+        .limit(1)
+        .lateral()
+    )
+    rows = await session.execute(select(town, origins.c.id).select_from(origins.join(town, true())))
+    return {row[-1]: to_place_record(row) for row in rows}
+
+
+async def list_towns_by_keys(session: AsyncSession, keys: list[str]) -> list[tuple[str, PlaceRecord]]:
+    """Return each pair of a key and a town whose name or alias has exactly that key."""
+    rows = await session.execute(
+        select(*PLACE_COLUMNS, PlaceKey.key)
+        .join(PlaceKey, PlaceKey.place_id == Place.id)
+        .where(PlaceKey.key == any_(literal(keys, ARRAY(Text))), PlaceKey.kind != KeyKind.INNER_WORD, IS_TOWN)
+    )
+    return [(row.key, to_place_record(row)) for row in rows]
+
+
+async def find_largest_town(session: AsyncSession, country_code: str) -> PlaceRecord | None:
+    statement = select(*PLACE_COLUMNS).where(IS_TOWN, Place.country_code == country_code)
+    row = (await session.execute(statement.order_by(Place.population.desc()).limit(1))).first()
+    return to_place_record(row) if row else None
+
+
+def _select_towns_by_distance(lat: object, lng: object) -> Select[*tuple[Any, ...]]:
+    """Order by distance in degrees, which the GiST index answers and which is close enough at this range."""
+    distance = func.point(Place.lng, Place.lat).op("<->")(func.point(lng, lat))
+    return select(*PLACE_COLUMNS).where(IS_TOWN).order_by(distance)
