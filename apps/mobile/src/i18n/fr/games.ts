@@ -1,3 +1,96 @@
 import type { games as english } from "../en/games";
 
-export const games: typeof english = {};
+export const games: typeof english = {
+  title: "Pétanque : {{pitchName}}",
+  seats: {
+    free_one: "{{count}} place libre",
+    free_other: "{{count}} places libres",
+    full: "Complet",
+    taken: "Places prises : {{takenSeats}} sur {{totalPlayers}}"
+  },
+  join: {
+    seat: { long: "Rejoindre la partie", short: "Rejoindre" },
+    waitlist: { long: "Rejoindre la liste d’attente", short: "Liste d’attente" }
+  },
+  state: {
+    organizing: "Vous organisez",
+    joined: "Vous jouez",
+    waiting: "N° {{position}} en attente",
+    cancelled: "Annulée",
+    past: "Déjà commencée"
+  },
+  ended: {
+    cancelledTitle: "Cette partie est annulée",
+    pastTitle: "Cette partie a commencé",
+    pastMessage: "Il n’est plus possible de la rejoindre."
+  },
+  findAnother: "Trouver une autre partie",
+  notes: "Notes",
+  notFound: "Cette partie n’existe pas",
+  players: {
+    title: "Joueurs",
+    organizer: "Organise",
+    you: "Vous",
+    guest: "Invité",
+    guestOf: "avec {{name}}",
+    free: "Libre",
+    takeSeat: "Prendre une place libre",
+    seatGuest: "Donner une place libre à un invité",
+    none: "Il n’y a plus personne dans cette partie."
+  },
+  guests: {
+    add: "Amener des invités",
+    change: "Modifier mes invités",
+    label: "Invités",
+    message: "Vos invités n’ont pas besoin de compte. Chacun prend une place, et repart si vous partez.",
+    seatsLeft_one: "Il reste {{count}} place",
+    seatsLeft_other: "Il reste {{count}} places",
+    noSeatLeft: "Plus de place libre"
+  },
+  waitlist: {
+    count_one: "{{count}} personne en attente",
+    count_other: "{{count}} personnes en attente",
+    empty: "Personne n’attend pour l’instant",
+    rule: "Une place libérée revient au premier de la liste. Dans les deux dernières heures, elle revient au plus rapide."
+  },
+  leave: {
+    action: "Quitter",
+    title: "Quitter cette partie ?",
+    message: "Votre place ira à un autre joueur.",
+    messageWithGuests: "Votre place et celles de vos invités iront à d’autres joueurs.",
+    confirm: "Quitter la partie",
+    waitlistTitle: "Quitter la liste d’attente ?",
+    waitlistMessage: "Vous perdrez votre rang.",
+    waitlistConfirm: "Quitter la liste",
+    dismiss: "Rester"
+  },
+  cancel: {
+    action: "Annuler",
+    title: "Annuler cette partie ?",
+    message: "Les joueurs seront prévenus. L’annulation est définitive.",
+    confirm: "Oui, annuler",
+    dismiss: "Garder la partie"
+  },
+  remove: {
+    action: "Retirer de la partie",
+    title: "Retirer {{name}} ?",
+    message: "Nous préviendrons {{name}}. Ses invités éventuels partent aussi.",
+    confirm: "Retirer",
+    dismiss: "Garder dans la partie"
+  },
+  detail: {
+    options: "Plus d’options",
+    distanceFrom: "À {{distance}} · {{origin}}",
+    addToCalendar: "Ajouter au calendrier",
+    calendarDenied: "Autorisez Cochonnet à utiliser le calendrier dans les réglages du téléphone.",
+    postAgain: "Publier à nouveau",
+    postAgainHint: "Mêmes informations, nouvelle date",
+    reasonLabel: "Motif (facultatif)",
+    reasonPlaceholder: "Pluie, terrain fermé…",
+    reason: "« {{reason}} »",
+    noReason: "Aucun motif n’a été donné.",
+    notFoundMessage: "L’annonce a peut-être été retirée, ou le lien est incomplet.",
+    openMap: "Ouvrir la carte",
+    noAppForLink: "Aucune application de cet appareil ne peut ouvrir ce lien."
+  }
+};

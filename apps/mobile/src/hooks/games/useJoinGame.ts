@@ -1,0 +1,25 @@
+import { joinGame, joinWaitlist, type GamePin } from "@/api/games";
+import { gameKeys } from "@/api/queryKeys";
+import { useDetailMutation } from "@/hooks/details/useDetailMutation";
+import { useRequestReminderPermission } from "@/hooks/reminders/useRequestReminderPermission";
+import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
+import { useFeedback } from "@/hooks/sound/useFeedback";
+import { useApi } from "@/providers/ServicesProvider";
+
+/** `join` takes a seat, or joins the waitlist of a full game. A visitor signs in first. */
+export function useJoinGame(game: GamePin): { join: () => void; isJoining: boolean } {
+  const api = useApi();
+  const requireSignIn = useRequireSignIn();
+  const playFeedback = useFeedback();
+  const requestReminderPermission = useRequestReminderPermission();
+  const { mutate, isPending } = useDetailMutation({
+    queryKey: gameKeys.detail(game.id),
+    sendRequest: (wasFull: boolean) => (wasFull ? joinWaitlist : joinGame)(api, game.id),
+    onSuccess() {
+      playFeedback("join");
+      requestReminderPermission();
+    }
+  });
+  // The request is chosen at the press: a game that fills during sign-in refuses the join.
+  return { join: () => requireSignIn(() => mutate(game.freeSeats === 0)), isJoining: isPending };
+}
