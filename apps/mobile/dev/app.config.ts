@@ -9,7 +9,13 @@ const config: ExpoConfig = {
   ...productionConfig,
   icon: "../assets/images/icon.png",
   web: { ...productionConfig.web, favicon: "../assets/images/favicon.png" },
-  plugins: []
+  plugins: [],
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY),
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY)
+    }
+  }
 };
 
 export default config;

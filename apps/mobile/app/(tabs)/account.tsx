@@ -1,1 +1,1 @@
-export default function Route() { return null; }
+export { AccountScreen as default } from "@/screens/AccountScreen";

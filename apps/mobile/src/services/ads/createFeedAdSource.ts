@@ -1,16 +1,16 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import type { AdSource } from "./types";
 
-export const httpsUrlSchema = z.url({ protocol: /^https$/ });
+export const httpsUrlSchema = v.pipe(v.string(), v.url(), v.startsWith("https://"));
 
-const adFeedSchema = z.object({
-  ads: z.array(
-    z.object({
-      title: z.string().min(1),
-      body: z.string(),
+const adFeedSchema = v.object({
+  ads: v.array(
+    v.object({
+      title: v.pipe(v.string(), v.nonEmpty()),
+      body: v.string(),
       url: httpsUrlSchema,
-      imageUrl: httpsUrlSchema.optional()
+      imageUrl: v.optional(httpsUrlSchema)
     })
   )
 });
@@ -22,7 +22,7 @@ export function createFeedAdSource(feedUrl: string | undefined): AdSource {
       if (!feedUrl) return null;
       const response = await fetch(feedUrl, { headers: { "Accept-Language": language }, signal });
       if (!response.ok) throw new Error(`Ad feed responded with status=${response.status}`);
-      return adFeedSchema.parse(await response.json()).ads[0] ?? null;
+      return v.parse(adFeedSchema, await response.json()).ads[0] ?? null;
     }
   };
 }

@@ -9,7 +9,9 @@ export interface SignInCredential {
 }
 
 export interface SignInButtonsProps {
-  /** Single-use value that the identity token must carry. Fetched ahead, since a browser popup must open within the tap. */
+  apiUrl: string;
+  webUrl: string;
+  /** The identity token must carry it. It is fetched ahead, because a popup must open within the tap. */
   nonce: string;
   onCredential: (credential: SignInCredential) => void;
   /** Not called when the user dismisses the provider's window. */

@@ -1,0 +1,1 @@
+export { AdChoicesScreen as default } from "@/screens/AdChoicesScreen";

@@ -1,0 +1,1 @@
+export { AppleRedirectScreen as default } from "@/screens/AppleRedirectScreen";

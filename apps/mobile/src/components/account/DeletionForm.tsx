@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Notice, TextField } from "@/components/ui";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { getLanguage } from "@/i18n/locale";
+import { isDeleteConfirmation } from "@/utilities/account/deleteConfirmation";
+
+import { DeletionConsequences } from "./DeletionConsequences";
+
+interface DeletionFormProps {
+  displayName: string;
+  isDeleting: boolean;
+  onConfirm: () => void;
+}
+
+export function DeletionForm({ displayName, isDeleting, onConfirm }: DeletionFormProps) {
+  const { t } = useTranslation(["account", "common"]);
+  const isOnline = useIsOnline();
+  const [typedText, setTypedText] = useState("");
+  return (
+    <>
+      <Notice
+        icon="warning-outline"
+        tone="danger"
+        title={t("deletion.warning")}
+        message={t("deletion.warningMessage", { name: displayName })}
+      />
+      <DeletionConsequences />
+      <TextField
+        label={t("deletion.confirmationLabel")}
+        hint={t("deletion.confirmationHint")}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      {!isOnline && <Notice icon="cloud-offline-outline" message={t("common:offline.actionDisabled")} />}
+      <Button
+        variant="danger"
+        label={t("deletion.submit")}
+        isLoading={isDeleting}
+        isDisabled={!isOnline || !isDeleteConfirmation(typedText, getLanguage())}
+        onPress={onConfirm}
+      />
+    </>
+  );
+}

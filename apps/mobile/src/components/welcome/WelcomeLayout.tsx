@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "@/components/ui";
+import { createStyles, spacing, useIsWideLayout } from "@/theme";
+
+import { WelcomeArtwork } from "./WelcomeArtwork";
+
+interface WelcomeLayoutProps extends PropsWithChildren {
+  scene: ReactNode;
+  /** False leaves a phone's whole height to the text. */
+  hasSceneOnPhone?: boolean;
+  title: string;
+  message: string;
+  footer: ReactNode;
+}
+
+export function WelcomeLayout({
+  scene,
+  hasSceneOnPhone = true,
+  title,
+  message,
+  footer,
+  children
+}: WelcomeLayoutProps) {
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
+  const artwork = <WelcomeArtwork>{scene}</WelcomeArtwork>;
+  const isTextFirst = !isWide && !hasSceneOnPhone;
+  return (
+    <View style={[styles.screen, isTextFirst && { paddingTop: insets.top }]}>
+      {isWide && artwork}
+      <View style={[styles.column, isWide && styles.wideColumn]}>
+        {/* The tab stop lets a keyboard scroll text that contains no control. */}
+        <ScrollView
+          tabIndex={0}
+          bounces={false}
+          style={isWide && styles.wideScroll}
+          contentContainerStyle={isTextFirst && styles.centered}
+        >
+          {!isWide && hasSceneOnPhone && artwork}
+          <View style={styles.texts}>
+            <Text role="heading" aria-level={1} aria-live="polite" variant="display" maxScale={1.3}>
+              {title}
+            </Text>
+            <Text variant="lead" color="textMuted">
+              {message}
+            </Text>
+            {children}
+          </View>
+        </ScrollView>
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.xxl) }]}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
+  column: { flex: 1 },
+  wideColumn: { justifyContent: "center", maxWidth: 480, marginHorizontal: "auto" },
+  wideScroll: { flexGrow: 0 },
+  centered: { flexGrow: 1, justifyContent: "center" },
+  texts: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm }
+}));
