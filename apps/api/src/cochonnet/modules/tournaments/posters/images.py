@@ -38,12 +38,11 @@ def compute_poster_version(content: bytes) -> str:
 def process_poster(content: bytes) -> Poster:
     """CPU-bound: call it in a thread."""
     full = decode_image(content)
-    thumbnail = full.copy()
-    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    medium = shrink_image(full, PREVIEW_SIZE)
     images = {
         PosterRendition.FULL: full,
-        PosterRendition.THUMBNAIL: thumbnail,
-        PosterRendition.PREVIEW: compose_preview(full, thumbnail),
+        PosterRendition.THUMBNAIL: shrink_image(medium, THUMBNAIL_SIZE),
+        PosterRendition.PREVIEW: compose_preview(medium),
     }
     return Poster(compute_poster_version(content), {key: encode_jpeg(image) for key, image in images.items()})
 
@@ -70,17 +69,21 @@ def decode_image(content: bytes) -> Image.Image:
     return opaque
 
 
-def compose_preview(full: Image.Image, thumbnail: Image.Image) -> Image.Image:
+def shrink_image(image: Image.Image, max_size: tuple[int, int]) -> Image.Image:
+    copy = image.copy()
+    copy.thumbnail(max_size, Image.Resampling.HAMMING)
+    return copy
+
+
+def compose_preview(poster: Image.Image) -> Image.Image:
     """Center the whole poster on a blurred copy of itself, in the landscape shape of link previews."""
-    backdrop = thumbnail.resize(BACKDROP_SIZE).filter(ImageFilter.GaussianBlur(8))
+    backdrop = poster.resize(BACKDROP_SIZE, Image.Resampling.BOX).filter(ImageFilter.GaussianBlur(8))
     preview = ImageEnhance.Brightness(backdrop).enhance(0.6).resize(PREVIEW_SIZE, Image.Resampling.BILINEAR)
-    poster = full.copy()
-    poster.thumbnail(PREVIEW_SIZE)
     preview.paste(poster, ((preview.width - poster.width) // 2, (preview.height - poster.height) // 2))
     return preview
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
     buffer = BytesIO()
-    image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
     return buffer.getvalue()

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Literal, NamedTuple
 
-from dev.sample_posters.typesetting import TextBox, Typeface
+from dev.sample_tournaments.posters.typesetting import TextBox, Typeface
 
 
 class Palette(NamedTuple):

@@ -9,8 +9,8 @@ from jinja2 import Environment, FileSystemLoader
 from PIL import Image, ImageDraw
 from resvg_py import svg_to_bytes
 
-from dev.sample_posters.designs import DESIGNS, Palette
-from dev.sample_posters.typesetting import draw_text
+from dev.sample_tournaments.posters.designs import DESIGNS, Palette
+from dev.sample_tournaments.posters.typesetting import draw_text
 
 TEXT_MARGIN = 72
 
@@ -27,9 +27,9 @@ class PosterTexts:
 
 
 @cache
-def render_artwork(artwork: str, palette: Palette) -> bytes:
+def render_artwork(artwork: str, palette: Palette) -> Image.Image:
     svg = templates.get_template(f"{artwork}.svg.jinja").render(palette=palette)
-    return svg_to_bytes(svg_string=svg, skip_system_fonts=True)
+    return Image.open(BytesIO(svg_to_bytes(svg_string=svg, skip_system_fonts=True))).convert("RGB")
 
 
 def render_poster(texts: PosterTexts, variant_index: int) -> Image.Image:
@@ -37,7 +37,7 @@ def render_poster(texts: PosterTexts, variant_index: int) -> Image.Image:
     palette_index, design_index = divmod(variant_index, len(DESIGNS))
     design = DESIGNS[design_index]
     palette = design.palettes[palette_index % len(design.palettes)]
-    poster = Image.open(BytesIO(render_artwork(design.artwork, palette))).convert("RGB")
+    poster = render_artwork(design.artwork, palette).copy()
     for field_name, text in asdict(texts).items():
         box = getattr(design, field_name)
         draw_text(

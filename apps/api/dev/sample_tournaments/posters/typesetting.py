@@ -3,6 +3,7 @@
 import textwrap
 from dataclasses import dataclass
 from enum import Enum
+from functools import cache
 from importlib.resources import files
 from typing import Literal
 
@@ -34,7 +35,8 @@ class TextBox:
     is_uppercase: bool = False
 
 
-def fit_lines(text: str, box: TextBox, width: int) -> tuple[float, list[str]]:
+@cache
+def fit_lines(text: str, box: TextBox, width: int) -> tuple[float, tuple[str, ...]]:
     """Return the font size and the line breaks that make `text` largest inside `box`."""
     font = box.typeface.load_font(REFERENCE_FONT_SIZE)
     layouts = {
@@ -47,7 +49,7 @@ def fit_lines(text: str, box: TextBox, width: int) -> tuple[float, list[str]]:
         return min(size_for_width, box.height / (len(lines) * LINE_HEIGHT)), size_for_width
 
     best_lines = max(sorted(layouts), key=calculate_size)
-    return calculate_size(best_lines)[0], list(best_lines)
+    return calculate_size(best_lines)[0], best_lines
 
 
 def draw_text(
