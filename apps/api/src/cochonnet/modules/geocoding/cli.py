@@ -37,7 +37,7 @@ def import_file(
     name: Annotated[str | None, typer.Option(help="The import to replace. Default: the file's stem.")] = None,
     encoding: Annotated[str, typer.Option(help="For example cp1252 or utf-16.")] = "utf-8-sig",
 ) -> None:
-    """Import a CSV file with the columns kind, name, locality, postcode, country_code, lat, lng, population."""
+    """Import a CSV file: kind, name, country_code, lat, lng, optionally locality, postcode, population."""
     try:
         rows = read_place_rows(path, encoding=encoding)
         summary = run_in_transaction(lambda session: import_place_rows(session, rows, name=name or path.stem))

@@ -8,7 +8,7 @@ from babel.core import get_global
 from babel.numbers import get_territory_currencies
 
 DEFAULT_CURRENCY = "EUR"
-_WORLD_TERRITORY = "001"
+_NON_COUNTRY_TERRITORIES = (None, "001", "ZZ")
 
 
 @cache
@@ -26,5 +26,5 @@ def get_country_name(country_code: str | None, language: str) -> str | None:
 def get_time_zone_country(time_zone: str) -> str | None:
     """Return the ISO 3166 code of the country that the IANA zone is named after, or None at sea."""
     canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
-    country_code = get_global("zone_territories").get(canonical_zone, _WORLD_TERRITORY)
-    return None if country_code == _WORLD_TERRITORY else cast("str", country_code)
+    country_code = get_global("zone_territories").get(canonical_zone)
+    return None if country_code in _NON_COUNTRY_TERRITORIES else cast("str", country_code)

@@ -1,23 +1,41 @@
 """Reads an operator's CSV file of towns, pitches and campsites."""
 
 import csv
-import io
+from collections.abc import Iterator
+from itertools import product
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, ValidationError, field_validator
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 
 from cochonnet.modules.geocoding.countries import get_country_name
 from cochonnet.modules.geocoding.normalization import build_search_key
 from cochonnet.modules.geocoding.records import PlaceKind
 
+_MAX_TITLE_LINE_COUNT = 20
 _DELIMITERS = ",;\t|"
+_FIVE_DIGIT_POSTCODE_COUNTRIES = frozenset({"DE", "DZ", "ES", "FI", "FR", "HR", "IT", "MX", "TR", "US"})
 _Text = Annotated[str, Field(max_length=200, pattern=r"^[^\x00]*$")]
 _DecimalNumber = Annotated[float, BeforeValidator(lambda text: text.replace(",", ".").replace("\u2212", "-"))]
 
 
 class PlaceFileError(ValueError):
     """The file cannot be imported. The message has one line per problem."""
+
+
+def _remove_digit_spacing(text: str) -> str:
+    """Refuse a point, which Pydantic would read as a decimal point in "2.000"."""
+    if "." in text:
+        raise ValueError("expected digits without a point")
+    return text.replace(" ", "")
 
 
 class PlaceRow(BaseModel):
@@ -30,7 +48,7 @@ class PlaceRow(BaseModel):
     lng: Annotated[_DecimalNumber, Field(ge=-180, le=180)]
     locality: _Text | None = None
     postcode: _Text | None = None
-    population: Annotated[int, Field(ge=0, le=100_000_000)] = 0
+    population: Annotated[int, BeforeValidator(_remove_digit_spacing), Field(ge=0, le=100_000_000)] = 0
 
     @field_validator("country_code")
     @classmethod
@@ -38,6 +56,13 @@ class PlaceRow(BaseModel):
         if not country_code.isalpha() or get_country_name(country_code, "en") is None:
             raise ValueError("expected a two-letter ISO 3166 code, such as FR")
         return country_code
+
+    @field_validator("postcode")
+    @classmethod
+    def restore_leading_zero(cls, postcode: str, info: ValidationInfo) -> str:
+        """Spreadsheets save 07120 as the number 7120."""
+        has_five_digits = info.data.get("country_code") in _FIVE_DIGIT_POSTCODE_COUNTRIES
+        return postcode.zfill(5) if has_five_digits and postcode.isdigit() else postcode
 
 
 _COLUMNS = {build_search_key(name): name for name in PlaceRow.model_fields} | {
@@ -67,19 +92,31 @@ def read_place_rows(path: Path, *, encoding: str = "utf-8-sig") -> list[PlaceRow
     return rows
 
 
-def _read_cells(text: str) -> list[tuple[int, dict[str, str]]]:
-    """Return the line number and the non-empty cells by column of each row under the header."""
-    for delimiter in _DELIMITERS:
-        reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True)
-        headers = ([_COLUMNS.get(build_search_key(cell), "") for cell in row] for row in reader)
-        columns = next((header for header in headers if set(_REQUIRED_COLUMNS) <= set(header)), None)
-        if columns:
-            numbered_rows = ((reader.line_num, row) for row in reader)
-            return [
-                (line_number, cells)
-                for line_number, row in numbered_rows
-                if (cells := _label_cells(row, columns, line_number))
-            ]
+def _read_cells(text: str) -> Iterator[tuple[int, dict[str, str]]]:
+    """Yield the line number and the non-empty cells by column of each row under the header."""
+    lines = text.split("\n")
+    header_index, delimiter, columns = _find_header(lines)
+    reader = csv.reader(
+        (f"{line}\n" for line in lines[header_index + 1 :]),
+        delimiter=delimiter,
+        skipinitialspace=True,
+        strict=True,
+    )
+    try:
+        for row in reader:
+            line_number = header_index + 1 + reader.line_num
+            if cells := _label_cells(row, columns, line_number):
+                yield line_number, cells
+    except csv.Error as error:
+        raise PlaceFileError(f"line {header_index + 1 + reader.line_num}: {error}") from error
+
+
+def _find_header(lines: list[str]) -> tuple[int, str, list[str]]:
+    """Return the index, the delimiter and the columns of the first line that has the required columns."""
+    for (index, line), delimiter in product(enumerate(lines[:_MAX_TITLE_LINE_COUNT]), _DELIMITERS):
+        columns = [_COLUMNS.get(build_search_key(cell), "") for cell in line.split(delimiter)]
+        if set(_REQUIRED_COLUMNS) <= set(columns):
+            return index, delimiter, columns
     raise PlaceFileError(f"no header row has the columns {', '.join(_REQUIRED_COLUMNS)}")
 
 

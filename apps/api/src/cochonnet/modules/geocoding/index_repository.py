@@ -1,8 +1,9 @@
 """Writes to the place tables."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
+import asyncpg
 from sqlalchemy import BigInteger, any_, delete, func, literal, select, text, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -30,7 +31,7 @@ async def insert_place(session: AsyncSession, place: PlaceRecord, keys: list[Key
 
 
 async def copy_records(session: AsyncSession, places: list[PlaceRecord], keys: list[KeyRecord]) -> None:
-    """Bulk-insert with COPY, in index order, which halves the time that the indexes take."""
+    """Bulk-insert with COPY, sorted so that the main indexes grow sequentially."""
     await _copy_rows(session, Place.__tablename__, PlaceRecord._fields, sorted(places))
     await _copy_rows(
         session, PlaceKey.__tablename__, KeyRecord._fields, sorted(keys, key=lambda row: row.key)
@@ -59,4 +60,5 @@ async def _copy_rows(
     session: AsyncSession, table_name: str, columns: Sequence[str], rows: Sequence[NamedTuple]
 ) -> None:
     raw_connection = await (await session.connection()).get_raw_connection()
-    await raw_connection.driver_connection.copy_records_to_table(table_name, columns=columns, records=rows)
+    driver_connection = cast("asyncpg.Connection[asyncpg.Record]", raw_connection.driver_connection)
+    await driver_connection.copy_records_to_table(table_name, columns=columns, records=rows)

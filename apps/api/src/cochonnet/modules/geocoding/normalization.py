@@ -42,7 +42,7 @@ _LETTER_REPLACEMENTS = str.maketrans(
 def split_words(text: str) -> list[str]:
     """Return the normalized words of `text`.
 
-    An abbreviation is expanded only before another word, because a final "st" may be the start of "Strasbourg".
+    An abbreviation is expanded only before another word: a final "st" may be the start of "Strasbourg".
     """
     words = _ASCII_WORD.findall(text.lower()) if text.isascii() else _split_unicode_words(text)
     return [_ABBREVIATIONS.get(word, word) for word in words[:-1]] + words[-1:]

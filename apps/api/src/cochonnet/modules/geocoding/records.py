@@ -68,10 +68,10 @@ def build_key_records(
     place: PlaceRecord, *, aliases: Iterable[str] = (), postcodes: Iterable[str] = ()
 ) -> list[KeyRecord]:
     """Return the search keys of `place`. A key that arises twice keeps its strongest kind."""
+    if place.locality:
+        aliases = [*aliases, f"{place.name} {place.locality}"]
     kinds = dict.fromkeys(map(build_search_key, aliases), KeyKind.ALIAS)
     kinds |= dict.fromkeys(build_inner_word_keys(place.name), KeyKind.INNER_WORD)
-    if place.locality:
-        kinds[build_search_key(f"{place.name} {place.locality}")] = KeyKind.INNER_WORD
     kinds |= dict.fromkeys(map(build_search_key, postcodes), KeyKind.POSTCODE)
     kinds[build_search_key(place.name)] = KeyKind.NAME
     cell = place.geohash[:KEY_CELL_LENGTH]

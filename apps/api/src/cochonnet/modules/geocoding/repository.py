@@ -57,8 +57,10 @@ async def map_nearest_towns(session: AsyncSession, places: Sequence[PlaceRecord]
     return {row[-1]: to_place_record(row) for row in rows}
 
 
-async def list_towns_by_keys(session: AsyncSession, keys: list[str]) -> list[tuple[str, PlaceRecord]]:
-    """Return each pair of a key and a town whose name or alias has exactly that key."""
+async def list_towns_by_keys(
+    session: AsyncSession | AsyncConnection, keys: list[str]
+) -> list[tuple[str, PlaceRecord]]:
+    """Return each pair of a key and a town whose name, alias or postcode has exactly that key."""
     rows = await session.execute(
         select(*PLACE_COLUMNS, PlaceKey.key)
         .join(PlaceKey, PlaceKey.place_id == Place.id)

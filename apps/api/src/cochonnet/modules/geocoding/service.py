@@ -10,6 +10,7 @@ from cochonnet.modules.geocoding.distance import Located, calculate_distance_km
 from cochonnet.modules.geocoding.ip_location import IpRecord, find_ip_record
 from cochonnet.modules.geocoding.records import PlaceRecord, Point
 from cochonnet.modules.geocoding.schemas import CallerArea, NearbyTown, ReverseGeocodeResponse
+from cochonnet.modules.geocoding.town_identity import get_postal_name
 
 _NEARBY_TOWN_COUNT = 20
 _MAX_TOWN_DISTANCE_KM = 100
@@ -56,7 +57,8 @@ async def find_caller_area(
 
 def format_address(place: PlaceRecord) -> str:
     """Return the address as posted, else the postcode and the town."""
-    return place.address or " ".join(filter(None, [place.postcode, place.locality or place.name]))
+    town_name = get_postal_name(place.locality or place.name)
+    return place.address or " ".join(filter(None, [place.postcode, town_name]))
 
 
 async def _list_nearby_towns(session: AsyncSession, point: Point) -> list[PlaceRecord]:

@@ -4,20 +4,25 @@ import re
 from collections import defaultdict
 
 from cochonnet.modules.geocoding.distance import calculate_distance_km
-from cochonnet.modules.geocoding.normalization import build_search_key, split_words
+from cochonnet.modules.geocoding.normalization import build_search_key
 from cochonnet.modules.geocoding.records import PlaceRecord
 
 # Data sets locate a town at its centre or at the centroid of its territory, which can be this far apart.
 _SAME_TOWN_DISTANCE_KM = 20
 
-_DISTRICT_NUMBER = re.compile(r"0?(\d{1,2})(?:e|er|eme)?")
+_NUMBERED_DISTRICT = re.compile(r"(Paris|Lyon|Marseille) 0?(\d{1,2})", re.IGNORECASE)
 
 
 def build_district_name(name: str) -> str | None:
-    """Return "lyon 6" for both "Lyon 06" and "Lyon 6e Arrondissement", and None for an unnumbered name."""
-    words = split_words(name)
-    number = _DISTRICT_NUMBER.fullmatch(words[1]) if len(words) > 1 else None
-    return f"{words[0]} {number[1]}" if number else None
+    """Return "Lyon 6" for both "Lyon 06" and "Lyon 6e Arrondissement", and None for any other name."""
+    district = _NUMBERED_DISTRICT.match(name)
+    return f"{district[1]} {district[2]}" if district else None
+
+
+def get_postal_name(name: str) -> str:
+    """Return the town as an address names it: a numbered district goes by its city."""
+    district = _NUMBERED_DISTRICT.match(name)
+    return district[1] if district else name
 
 
 def build_identity_key(name: str) -> str:

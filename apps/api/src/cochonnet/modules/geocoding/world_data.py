@@ -17,6 +17,8 @@ from cochonnet.modules.geocoding.records import (
 )
 from cochonnet.modules.geocoding.town_identity import build_district_name, build_identity_key
 
+_METROPOLIS_POPULATION = 5_000_000
+
 
 def read_world_cities(min_population: int) -> list[City]:
     """Return the towns of the bundled data set for `min_population`: 500, 1000, 5000 or 15000."""
@@ -24,7 +26,7 @@ def read_world_cities(min_population: int) -> list[City]:
 
 
 def build_world_records(cities: Iterable[City]) -> tuple[list[PlaceRecord], list[KeyRecord]]:
-    """Convert `cities`. Where GeoNames lists a town twice in one 20 km cell, the more populous entry stays."""
+    """Convert `cities`. Of two entries with one name in a 20 km cell, the more populous stays."""
     region_names = _read_region_names()
     places: dict[tuple[str, str], PlaceRecord] = {}
     keys: list[KeyRecord] = []
@@ -33,9 +35,15 @@ def build_world_records(cities: Iterable[City]) -> tuple[list[PlaceRecord], list
         identity = (build_identity_key(place.name), place.geohash[:4])
         if identity not in places:
             places[identity] = place
-            aliases = [*city["alternatenames"], build_district_name(place.name) or ""]
+            aliases = [*_list_aliases(city), build_district_name(place.name) or ""]
             keys += build_key_records(place, aliases=aliases)
     return list(places.values()), keys
+
+
+def _list_aliases(city: City) -> list[str]:
+    """Leave out airport codes and other short noise, apart from those of a metropolis, such as "NYC"."""
+    min_byte_count = 3 if city["population"] >= _METROPOLIS_POPULATION else 4
+    return [alias for alias in city["alternatenames"] if len(alias.encode()) >= min_byte_count]
 
 
 def _build_place(city: City, region_names: dict[str, str]) -> PlaceRecord:

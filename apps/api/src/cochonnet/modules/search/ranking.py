@@ -13,13 +13,13 @@ from cochonnet.modules.geocoding.records import KeyKind, PlaceRecord, Point
 POPULATION_FLOOR = 1000
 NEARBY_DISTANCE_KM = 1000
 
-_PREFIX_PENALTY = 1.5
 _TYPO_PENALTY = 2.0
-_KEY_KIND_PENALTIES = {
-    KeyKind.NAME: 0.0,
-    KeyKind.POSTCODE: 0.0,
-    KeyKind.INNER_WORD: 1.25,
-    KeyKind.ALIAS: 1.25,
+# For a whole key, and for the start of one. The start of an alias rarely resembles the name that is shown.
+_MATCH_PENALTIES = {
+    KeyKind.NAME: (0.0, 1.5),
+    KeyKind.POSTCODE: (0.0, 1.5),
+    KeyKind.INNER_WORD: (1.25, 2.75),
+    KeyKind.ALIAS: (1.25, 3.5),
 }
 _MAX_NEARNESS_BONUS = 3.0
 _NEARNESS_UNIT_KM = 20
@@ -50,11 +50,7 @@ def is_nearby(place: PlaceRecord, center: Point | None) -> bool:
 
 
 def _calculate_score(candidate: Candidate, center: Point | None) -> float:
-    penalty = (
-        _KEY_KIND_PENALTIES[candidate.key_kind]
-        + _PREFIX_PENALTY * candidate.is_prefix
-        + _TYPO_PENALTY * candidate.has_typo
-    )
+    penalty = _MATCH_PENALTIES[candidate.key_kind][candidate.is_prefix] + _TYPO_PENALTY * candidate.has_typo
     bonus = _calculate_nearness_bonus(calculate_distance_km(center, candidate.place)) if center else 0
     return log10(candidate.place.population + POPULATION_FLOOR) + bonus - penalty
 

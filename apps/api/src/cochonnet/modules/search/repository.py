@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     Double,
+    Row,
     Select,
     Subquery,
     Text,
@@ -29,6 +30,7 @@ from cochonnet.modules.search.ranking import POPULATION_FLOOR, Candidate
 _LAST_CHARACTER = "\U0010ffff"
 # Appended to a key, it sorts before every longer key.
 _FIRST_CHARACTER = " "
+_BRANCH_LIMIT = 20
 
 
 def _select_keys(prefix: ColumnElement[str], range_end: ColumnElement[str] | str) -> Select[*tuple[Any, ...]]:
@@ -46,6 +48,11 @@ def _select_candidates(keys: Subquery) -> Select[*tuple[Any, ...]]:
     )
 
 
+def _to_candidate(row: Row[*tuple[Any, ...]], *, has_typo: bool) -> Candidate:
+    key_kind, is_prefix = row[-2:]
+    return Candidate(to_place_record(row), KeyKind(key_kind), is_prefix, has_typo)
+
+
 def _build_squared_distance(model: type[Place] | type[PlaceKey]) -> ColumnElement[float]:
     lat_offset, lng_offset = (
         model.lat - bindparam("lat", type_=Double),
@@ -56,13 +63,18 @@ def _build_squared_distance(model: type[Place] | type[PlaceKey]) -> ColumnElemen
 
 def _build_prefix_statement() -> Select[*tuple[Any, ...]]:
     keys = _select_keys(bindparam("key", type_=Text), _LAST_CHARACTER)
-    first_keys = keys.order_by(PlaceKey.key, PlaceKey.population.desc()).limit(40)
-    major_keys = keys.where(IS_MAJOR_KEY).order_by(PlaceKey.population.desc()).limit(40)
+    first_keys = keys.order_by(PlaceKey.key, PlaceKey.population.desc()).limit(_BRANCH_LIMIT)
+    # Names come before aliases, of which one metropolis has dozens.
+    major_keys = (
+        keys.where(IS_MAJOR_KEY)
+        .order_by(PlaceKey.kind == KeyKind.ALIAS, PlaceKey.population.desc())
+        .limit(_BRANCH_LIMIT)
+    )
     # The same trade between population and distance as the ranking makes, in a cheaper form.
     remoteness = (_build_squared_distance(PlaceKey) + 0.01) / (PlaceKey.population + POPULATION_FLOOR)
     local_keys = keys.where(IS_LOCAL_KEY, PlaceKey.cell == func.any(bindparam("cells", type_=ARRAY(Text))))
     return _select_candidates(
-        union_all(first_keys, major_keys, local_keys.order_by(remoteness).limit(40)).subquery()
+        union_all(first_keys, major_keys, local_keys.order_by(remoteness).limit(_BRANCH_LIMIT)).subquery()
     )
 
 
@@ -80,7 +92,7 @@ def _build_typo_statement() -> Select[*tuple[Any, ...]]:
     )
     all_keys = select(keys).select_from(variants.join(keys, true()))
     return _select_candidates(
-        all_keys.order_by(keys.c.is_prefix, keys.c.population.desc()).limit(40).subquery()
+        all_keys.order_by(keys.c.is_prefix, keys.c.population.desc()).limit(_BRANCH_LIMIT).subquery()
     )
 
 
@@ -91,12 +103,10 @@ _TYPO_STATEMENT = _build_typo_statement()
 async def list_prefix_candidates(
     connection: AsyncConnection, *, key: str, cells: list[str], center: Point
 ) -> list[Candidate]:
-    """Return, of the places with a key that starts with `key`: the first, the largest, and the best in `cells`."""
+    """Of the keys that start with `key`, return the first, the most populous and the best in `cells`."""
     parameters = {"key": key, "cells": cells, **center._asdict()}
     rows = await connection.execute(_PREFIX_STATEMENT, parameters)
-    return [
-        Candidate(to_place_record(row), KeyKind(row.key_kind), row.is_prefix, has_typo=False) for row in rows
-    ]
+    return [_to_candidate(row, has_typo=False) for row in rows]
 
 
 async def list_typo_candidates(
@@ -105,9 +115,7 @@ async def list_typo_candidates(
     range_end = _LAST_CHARACTER if match_prefixes else _FIRST_CHARACTER
     parameters = {"variants": variants, "range_end": range_end}
     rows = await connection.execute(_TYPO_STATEMENT, parameters)
-    return [
-        Candidate(to_place_record(row), KeyKind(row.key_kind), row.is_prefix, has_typo=True) for row in rows
-    ]
+    return [_to_candidate(row, has_typo=True) for row in rows]
 
 
 async def list_pitches(

@@ -5,6 +5,7 @@ from typing import NamedTuple
 from cochonnet.modules.geocoding.countries import get_country_name
 from cochonnet.modules.geocoding.normalization import build_search_key
 from cochonnet.modules.geocoding.records import PlaceKind, PlaceRecord
+from cochonnet.modules.geocoding.town_identity import get_postal_name
 from cochonnet.modules.search.name_search import NameSearch
 from cochonnet.modules.search.query_parsing import (
     QueryParts,
@@ -46,7 +47,7 @@ async def _resolve_name(search: NameSearch, text: str) -> list[Match]:
 
 
 async def _resolve_street(search: NameSearch, text: str) -> list[Match]:
-    """Offer the known places of that name, then the street in the town that ends it, else in the map's town."""
+    """Offer known places of that name, then the street in the town that ends `text` or in the map's town."""
     addresses = await _find_trailing_addresses(search, text)
     return _to_matches(await search.find(text)) + (
         addresses or _build_addresses(text, await search.list_central_towns())
@@ -66,8 +67,9 @@ async def _resolve_qualified(search: NameSearch, parts: QueryParts) -> list[Matc
 async def _find_addresses(search: NameSearch, parts: QueryParts) -> tuple[list[Match], bool]:
     """Find the qualifier that names a town; a postcode or an unfinished last one serves when none does."""
     qualifiers = parts.qualifiers[:_MAX_QUALIFIER_COUNT]
+    towns_by_name = await search.find_exact_towns(qualifiers)
     for index, qualifier in sorted(enumerate(qualifiers), key=lambda item: item[1].isdigit()):
-        if towns := await search.find_exact_towns(qualifier):
+        if towns := towns_by_name[qualifier]:
             others = qualifiers[:index] + qualifiers[index + 1 :]
             towns = [town for town in towns if any(_is_in(town, other) for other in others)] or towns
             street = ", ".join(parts.segments[: index + 1 + qualifier.isdigit()])
@@ -79,10 +81,12 @@ async def _find_addresses(search: NameSearch, parts: QueryParts) -> tuple[list[M
 
 async def _find_trailing_addresses(search: NameSearch, text: str) -> list[Match]:
     """Without a comma the last word may belong to the street, so its town must be nearby or world-famous."""
-    for parts in list_trailing_splits(text):
+    splits = list_trailing_splits(text)
+    towns_by_name = await search.find_exact_towns([parts.qualifiers[0] for parts in splits])
+    for parts in splits:
         towns = [
             town
-            for town in await search.find_exact_towns(parts.qualifiers[0])
+            for town in towns_by_name[parts.qualifiers[0]]
             if town.population >= _WORLD_CITY_POPULATION or (search.center and is_nearby(town, search.center))
         ]
         if towns:
@@ -92,7 +96,9 @@ async def _find_trailing_addresses(search: NameSearch, text: str) -> list[Match]
 
 def _build_addresses(street: str, towns: list[PlaceRecord]) -> list[Match]:
     separator = " " if street.rpartition(", ")[2].isdigit() else ", "
-    return [Match(town, f"{street}{separator}{town.name}") for town in towns[:_MAX_ADDRESS_COUNT]]
+    return [
+        Match(town, f"{street}{separator}{get_postal_name(town.name)}") for town in towns[:_MAX_ADDRESS_COUNT]
+    ]
 
 
 def _filter_qualified(candidates: list[Candidate], qualifiers: list[str]) -> list[Match]:

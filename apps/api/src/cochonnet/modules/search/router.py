@@ -36,6 +36,6 @@ async def search_places(
 async def list_known_pitches(
     bounds: PitchCells, connection: ReadConnection, language: PreferredLanguage
 ) -> KnownPitchesResponse:
-    """List imported pitches and those of upcoming games and tournaments: the 100 nearest the cells' middle."""
+    """List imported pitches and those of upcoming items: the 100 nearest to the middle of the cells."""
     pitches = await service.list_known_pitches(connection, bounds=bounds, language=language)
     return KnownPitchesResponse(pitches=pitches)

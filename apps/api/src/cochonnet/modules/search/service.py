@@ -10,11 +10,10 @@ from cochonnet.modules.geocoding.records import Point
 from cochonnet.modules.geocoding.service import format_address
 from cochonnet.modules.map_query.cells import parse_cells
 from cochonnet.modules.search import repository
-from cochonnet.modules.search.name_search import NameSearch
+from cochonnet.modules.search.name_search import MAX_RESULT_COUNT, NameSearch
 from cochonnet.modules.search.resolution import Match, resolve_query
 from cochonnet.modules.search.schemas import GeocodeResult, GeocodeResultKind
 
-MAX_RESULT_COUNT = 10
 MAX_PITCH_COUNT = 100
 
 
@@ -23,7 +22,9 @@ async def search_places(
 ) -> list[GeocodeResult]:
     matches = await resolve_query(NameSearch(connection, geohash), text)
     # Results that read the same cannot be told apart in a list, so only the best of them stays.
-    distinct_matches = _keep_first(_keep_first(matches, _identify_location), _identify_label)
+    distinct_matches = _keep_first(
+        _keep_first(matches[: 4 * MAX_RESULT_COUNT], _identify_location), _identify_label
+    )
     return [_build_result(match, language) for match in distinct_matches[:MAX_RESULT_COUNT]]
 
 

@@ -7,8 +7,11 @@ MAX_TYPO_KEY_LENGTH = 30
 
 
 def build_typo_variants(key: str) -> list[str]:
-    """Return the keys that `key` becomes by one deletion, transposition, substitution or insertion."""
-    if not MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH or key.isdigit():
+    """Return the keys that `key` becomes by one deletion, transposition, substitution or insertion.
+
+    A postcode or a numbered street has none: a digit away is somewhere else.
+    """
+    if not MIN_TYPO_KEY_LENGTH <= len(key) <= MAX_TYPO_KEY_LENGTH or key[0].isdigit():
         return []
     # Alphabets of other scripts can be huge, so their keys borrow only their own letters.
     alphabet = set(ascii_lowercase if key.isascii() else key)

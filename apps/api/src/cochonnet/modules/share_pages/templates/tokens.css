@@ -42,7 +42,7 @@
 {{ dark_tokens }}
 }
 @media (prefers-color-scheme: dark) {
-  html:not([data-theme]) #share-summary {
+  html:not([data-theme="light"]) #share-summary {
 {{ dark_tokens }}
   }
 }
