@@ -17,7 +17,14 @@ from dev.database import drop_database, prepare_database, replace_database_name
 from dev.settings import DEFAULT_DATABASE_URL
 from tests.support.settings import FROZEN_TIME, build_settings
 
-pytest_plugins = ["tests.support.identity", "tests.support.users", "tests.support.outbox"]
+pytest_plugins = [
+    "tests.support.identity",
+    "tests.support.servers",
+    "tests.support.users",
+    "tests.support.outbox",
+    "tests.support.games",
+    "tests.support.places",
+]
 
 
 @pytest.fixture(scope="session")

@@ -17,6 +17,7 @@ from cochonnet.core.openapi import add_openapi_components
 from cochonnet.core.settings import Settings
 from cochonnet.modules.auth.service import IdentityServices
 from cochonnet.modules.live_events.schemas import MESSAGE_SCHEMAS
+from cochonnet.modules.share_pages.web_app import install_web_app
 from cochonnet.routes import ROUTERS
 
 logger = structlog.get_logger()
@@ -42,6 +43,7 @@ def create_app(settings: Settings, identity_services: IdentityServices) -> FastA
     app.state.database = Database(settings)
     for router in ROUTERS:
         app.include_router(router)
+    install_web_app(app, settings)
     add_openapi_components(app, MESSAGE_SCHEMAS)
     return app
 

@@ -14,7 +14,7 @@ from cochonnet.modules.share_pages.router import router as share_pages_router
 from cochonnet.modules.tournaments.router import router as tournaments_router
 from cochonnet.modules.users.router import router as users_router
 
-# Routes are matched in order: the map queries come first, and the web app's catch-all last.
+# Routes are matched in order, so the map queries come first.
 ROUTERS = (
     games_router,
     tournaments_router,

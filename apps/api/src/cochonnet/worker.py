@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass
 from functools import partial
+from threading import Thread
 
 import structlog
 from celery import Celery, signals
-from celery.beat import EmbeddedService, Scheduler
+from celery.beat import Scheduler, Service
 
 from cochonnet.core.database import replace_url_driver, run_with_database
 from cochonnet.core.settings import Settings
@@ -56,8 +57,9 @@ def run_worker(settings: Settings, services: DeliveryServices) -> None:
         _schedule_job(celery, job, settings)
 
     # The base Scheduler keeps its state in memory instead of in a file.
-    scheduler = EmbeddedService(celery, thread=True, scheduler_cls=Scheduler)
-    signals.worker_ready.connect(lambda **_: scheduler.start(), weak=False)
+    scheduler = Service(celery, scheduler_cls=Scheduler)
+    scheduler_thread = Thread(target=scheduler.start, daemon=True)
+    signals.worker_ready.connect(lambda **_: scheduler_thread.start(), weak=False)
     # A receiver of this signal stops Celery from replacing the logging configuration.
     signals.setup_logging.connect(lambda **_: None, weak=False)
     logger.info("worker_started")

@@ -6,7 +6,7 @@ from typing import Any, get_args
 
 import structlog
 from fastapi.exceptions import RequestValidationError
-from pydantic_core import ErrorType
+from pydantic_core.core_schema import ErrorType
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException

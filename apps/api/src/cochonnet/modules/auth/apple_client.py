@@ -39,7 +39,7 @@ class AppleClient:
 
     async def revoke_token(self, *, client_id: str, refresh_token: str) -> None:
         async with self._create_oauth_client(client_id) as client:
-            response = await client.revoke_token(
+            response = await client.revoke_token(  # type: ignore[no-untyped-call]  # untyped in types-authlib
                 f"{APPLE_ORIGIN}/auth/revoke",
                 token=refresh_token,
                 token_type_hint="refresh_token",  # noqa: S106 (a token type, not a credential)

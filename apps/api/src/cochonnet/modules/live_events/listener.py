@@ -25,11 +25,13 @@ class EventListener:
 
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
-        async with asyncio.TaskGroup() as task_group:
-            task = task_group.create_task(self._listen_forever())
+        task = asyncio.create_task(self._listen_forever())
+        try:
             await self._first_attempt_finished.wait()
             yield
+        finally:
             task.cancel()
+            await asyncio.wait([task])
 
     async def _listen_forever(self) -> None:
         while True:
