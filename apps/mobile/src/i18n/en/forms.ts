@@ -24,7 +24,9 @@ export const forms = {
     locationUnavailable: "Your position is not available. Search for the pitch instead.",
     moveHint: "Move the map to put the pin on the pitch",
     knownPitches: "Known pitches here",
+    mapFailureHint: "You can still search for the pitch.",
     name: "Pitch name",
+    optionalName: "Pitch name (optional)",
     namePlaceholder: "Square, park or club",
     address: "Address",
     addressPlaceholder: "Street and town",
@@ -51,7 +53,7 @@ export const forms = {
     lastGame: "Last game: {{date}}",
     notes: "Notes (optional)",
     notesPlaceholder: "Level, spare boules, how to find you…",
-    changeNotice: "The players will be told of the new time or pitch."
+    changeNotice: "The players are told if the time or the pitch changes."
   },
   tournament: {
     announceTitle: "Announce a tournament",
@@ -75,7 +77,7 @@ export const forms = {
     licenceRequiredHint: "Only for licensed players",
     description: "Description (optional)",
     descriptionPlaceholder: "Registration, prizes, refreshments…",
-    changeNotice: "Its followers will be told of the new time or pitch.",
+    changeNotice: "Its followers are told if the time or the pitch changes.",
     approvalNotice: "A new name, poster or phone number must be approved again."
   },
   poster: {
@@ -84,10 +86,10 @@ export const forms = {
     addHint: "It is shown on the map’s pin",
     preparing: "Preparing the poster…",
     preview: "Poster",
-    replace: "Replace the poster",
-    remove: "Remove the poster"
+    replace: "Replace",
+    remove: "Remove"
   },
-  // Keyed by the issue messages of the form schemas and by the API's field error codes.
+  // Includes the API's field error codes.
   errors: {
     invalid: "Check this value.",
     too_long: "This is too long. Please shorten it.",
@@ -104,7 +106,7 @@ export const forms = {
     fee_invalid: "Enter an amount such as 10 or 7.50, or 0 if it is free.",
     fee_too_high: "The entry fee is limited to €500, or its worth in the local currency.",
     phone_required: "Enter the number that players should call.",
-    phone_invalid: "This number is not valid. For another country’s number, start with + and its code.",
+    invalid_phone: "This number is not valid. For another country’s number, start with + and its code.",
     poster_unreadable:
       "This picture cannot be opened here. Choose a JPEG or PNG; most browsers cannot read HEIC.",
     poster_too_large: "This picture is over 2 MB even when reduced. Choose another one."

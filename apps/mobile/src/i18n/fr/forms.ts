@@ -26,7 +26,9 @@ export const forms: typeof english = {
     locationUnavailable: "Votre position n’est pas disponible. Cherchez plutôt le terrain.",
     moveHint: "Déplacez la carte pour placer le repère sur le terrain",
     knownPitches: "Terrains connus ici",
+    mapFailureHint: "Vous pouvez toujours rechercher le terrain.",
     name: "Nom du terrain",
+    optionalName: "Nom du terrain (facultatif)",
     namePlaceholder: "Place, parc ou boulodrome",
     address: "Adresse",
     addressPlaceholder: "Rue et commune",
@@ -53,7 +55,7 @@ export const forms: typeof english = {
     lastGame: "Dernière partie\u00a0: {{date}}",
     notes: "Précisions (facultatif)",
     notesPlaceholder: "Niveau, boules à prêter, comment vous trouver…",
-    changeNotice: "Les joueurs seront prévenus du changement d’horaire ou de terrain."
+    changeNotice: "Les joueurs sont prévenus si l’horaire ou le terrain change."
   },
   tournament: {
     announceTitle: "Annoncer un concours",
@@ -77,7 +79,7 @@ export const forms: typeof english = {
     licenceRequiredHint: "Réservé aux licenciés",
     description: "Description (facultatif)",
     descriptionPlaceholder: "Inscriptions, prix, buvette…",
-    changeNotice: "Ceux qui le suivent seront prévenus du changement d’horaire ou de terrain.",
+    changeNotice: "Ceux qui le suivent sont prévenus si l’horaire ou le terrain change.",
     approvalNotice: "Un changement de nom, d’affiche ou de téléphone demande une nouvelle validation."
   },
   poster: {
@@ -86,8 +88,8 @@ export const forms: typeof english = {
     addHint: "Elle apparaît sur la carte",
     preparing: "Préparation de l’affiche…",
     preview: "Affiche",
-    replace: "Remplacer l’affiche",
-    remove: "Retirer l’affiche"
+    replace: "Remplacer",
+    remove: "Retirer"
   },
   errors: {
     invalid: "Vérifiez cette valeur.",
@@ -105,7 +107,7 @@ export const forms: typeof english = {
     fee_invalid: "Indiquez un montant comme 10 ou 7,50, ou 0 si c’est gratuit.",
     fee_too_high: "L’engagement est limité à 500\u00a0€, ou à l’équivalent en monnaie locale.",
     phone_required: "Indiquez le numéro que les joueurs doivent appeler.",
-    phone_invalid: "Ce numéro n’est pas valide. Pour un autre pays, commencez par + et son indicatif.",
+    invalid_phone: "Ce numéro n’est pas valide. Pour un autre pays, commencez par + et son indicatif.",
     poster_unreadable:
       "Impossible d’ouvrir cette image. Choisissez un JPEG ou un PNG\u00a0: peu de navigateurs lisent le HEIC.",
     poster_too_large: "Même réduite, cette image dépasse 2\u00a0Mo. Choisissez-en une autre."

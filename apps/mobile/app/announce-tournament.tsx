@@ -1,0 +1,1 @@
+export { AnnounceTournamentScreen as default } from "@/screens/AnnounceTournamentScreen";

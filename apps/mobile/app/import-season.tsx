@@ -1,0 +1,1 @@
+export { ImportSeasonScreen as default } from "@/screens/ImportSeasonScreen";

@@ -1,0 +1,1 @@
+export { PostGameScreen as default } from "@/screens/PostGameScreen";

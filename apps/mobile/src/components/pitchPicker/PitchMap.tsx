@@ -1,0 +1,64 @@
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { MapCanvas } from "@/components/map/MapCanvas";
+import { useKnownPitches } from "@/hooks/pitchPicker/useKnownPitches";
+import type { PitchDraftController } from "@/hooks/pitchPicker/usePitchDraft";
+import { createStyles } from "@/theme";
+import type { Coordinates } from "@/utilities/geo/coordinates";
+import { ZOOM } from "@/utilities/map/viewport";
+
+import { CenterPin } from "./CenterPin";
+import { KnownPitchChips } from "./KnownPitchChips";
+import { createKnownPitchMarker, getKnownPitchId } from "./KnownPitchMarker";
+import { PitchMapControls } from "./PitchMapControls";
+
+export function PitchMap({ controller }: { controller: PitchDraftController }) {
+  const { t } = useTranslation("forms");
+  const styles = useStyles();
+  const { mapRef, draft, pitch, updateDraft, moveCamera, selectPlace } = controller;
+  const [initialCamera] = useState(draft.camera);
+  const knownPitches = useKnownPitches(draft.camera);
+
+  // The map needs a stable handler, while the pitches change with every pan.
+  const latest = useRef({ knownPitches, selectPlace });
+  useLayoutEffect(() => {
+    latest.current = { knownPitches, selectPlace };
+  });
+  const selectMarker = useCallback((markerId: string) => {
+    const knownPitch = latest.current.knownPitches.find((each) => getKnownPitchId(each) === markerId);
+    if (knownPitch) latest.current.selectPlace(knownPitch);
+  }, []);
+
+  function movePinTo(center: Coordinates): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else moveCamera({ center, zoom: Math.max(draft.camera.zoom, ZOOM.district) });
+  }
+
+  return (
+    <View style={styles.frame}>
+      <MapCanvas
+        ref={mapRef}
+        initialCamera={initialCamera}
+        markers={knownPitches.map(createKnownPitchMarker)}
+        failureHint={t("pitch.mapFailureHint")}
+        onCameraSettle={(camera) => updateDraft({ camera })}
+        onMarkerPress={selectMarker}
+        onPress={movePinTo}
+      />
+      <CenterPin />
+      <View pointerEvents="box-none" style={styles.overlay}>
+        <PitchMapControls center={pitch} onSelectPlace={selectPlace} onMoveCamera={moveCamera} />
+        {knownPitches.length > 0 && (
+          <KnownPitchChips pitches={knownPitches} pin={pitch} onSelect={selectPlace} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, overflow: "hidden", backgroundColor: colors.surfaceSecondary },
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: "space-between" }
+}));
