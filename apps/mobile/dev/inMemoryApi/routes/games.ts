@@ -57,6 +57,6 @@ export const gamesRoutes = [
     removePlayer(request, request.pathValues[1])
   ),
   defineRoute("post", "/games/{game_id}/cancel", (request) =>
-    updateGame(request, { status: "cancelled", cancelReason: request.body.reason ?? null })
+    updateGame(request, { status: "cancelled", cancelReason: request.body?.reason ?? null })
   )
 ];

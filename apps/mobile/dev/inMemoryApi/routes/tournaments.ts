@@ -28,6 +28,6 @@ export const tournamentsRoutes = [
     updateTournament(request, { role: null })
   ),
   defineRoute("post", "/tournaments/{tournament_id}/cancel", (request) =>
-    updateTournament(request, { status: "cancelled", cancelReason: request.body.reason ?? null })
+    updateTournament(request, { status: "cancelled", cancelReason: request.body?.reason ?? null })
   )
 ];

@@ -1,8 +1,13 @@
 import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from "@tanstack/react-query";
 
+import { updateCachedAgenda } from "@/api/agenda";
+import type { GameDetail } from "@/api/games";
 import { invalidateListings } from "@/api/queryKeys";
+import type { TournamentDetail } from "@/api/tournaments";
 
-interface DetailMutationOptions<Detail, Variables> {
+type Detail = GameDetail | TournamentDetail;
+
+interface DetailMutationOptions<Variables> {
   queryKey: QueryKey;
   sendRequest: (variables: Variables) => Promise<Detail>;
   onSuccess?: () => void;
@@ -11,8 +16,8 @@ interface DetailMutationOptions<Detail, Variables> {
 }
 
 /** A write that answers with the fresh detail of the game or tournament cached under `queryKey`. */
-export function useDetailMutation<Detail, Variables = void>(
-  options: DetailMutationOptions<Detail, Variables>
+export function useDetailMutation<Variables = void>(
+  options: DetailMutationOptions<Variables>
 ): UseMutationResult<Detail, Error, Variables> {
   const { queryKey, sendRequest, onSuccess, hasOwnErrorDisplay } = options;
   const queryClient = useQueryClient();
@@ -21,6 +26,7 @@ export function useDetailMutation<Detail, Variables = void>(
     meta: { hasOwnErrorDisplay },
     onSuccess(detail) {
       queryClient.setQueryData(queryKey, detail);
+      updateCachedAgenda(queryClient, detail);
       onSuccess?.();
     },
     // Restarts any read that began before the write. A refusal means that the cached detail was stale.

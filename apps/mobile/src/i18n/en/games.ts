@@ -1,5 +1,5 @@
 export const games = {
-  title: "Pétanque at {{pitchName}}",
+  kind: "Game",
   seats: {
     free_one: "{{count}} seat free",
     free_other: "{{count}} seats free",
@@ -53,13 +53,16 @@ export const games = {
   },
   leave: {
     action: "Leave",
-    title: "Leave this game?",
-    message: "Your seat goes to another player.",
-    messageWithGuests: "Your seat and those of your guests go to other players.",
-    confirm: "Leave the game",
-    waitlistTitle: "Leave the waitlist?",
-    waitlistMessage: "You will lose your place in line.",
-    waitlistConfirm: "Leave the waitlist",
+    seat: {
+      title: "Leave this game?",
+      message: "Your seat goes to another player, and so do your guests’ seats if you have any.",
+      confirm: "Leave the game"
+    },
+    waitlist: {
+      title: "Leave the waitlist?",
+      message: "You will lose your place in line.",
+      confirm: "Leave the waitlist"
+    },
     dismiss: "Stay"
   },
   cancel: {

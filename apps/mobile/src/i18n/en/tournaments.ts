@@ -1,5 +1,5 @@
 export const tournaments = {
-  badge: "Tournament",
+  kind: "Tournament",
   approved: "Approved",
   licenceRequired: "Licence required",
   facts: { format: "Format", category: "Category", entryFee: "Entry" },

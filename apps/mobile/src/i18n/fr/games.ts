@@ -1,7 +1,7 @@
 import type { games as english } from "../en/games";
 
 export const games: typeof english = {
-  title: "Pétanque : {{pitchName}}",
+  kind: "Partie",
   seats: {
     free_one: "{{count}} place libre",
     free_other: "{{count}} places libres",
@@ -55,13 +55,16 @@ export const games: typeof english = {
   },
   leave: {
     action: "Quitter",
-    title: "Quitter cette partie ?",
-    message: "Votre place ira à un autre joueur.",
-    messageWithGuests: "Votre place et celles de vos invités iront à d’autres joueurs.",
-    confirm: "Quitter la partie",
-    waitlistTitle: "Quitter la liste d’attente ?",
-    waitlistMessage: "Vous perdrez votre rang.",
-    waitlistConfirm: "Quitter la liste",
+    seat: {
+      title: "Quitter cette partie ?",
+      message: "Votre place ira à un autre joueur, comme celles de vos éventuels invités.",
+      confirm: "Quitter la partie"
+    },
+    waitlist: {
+      title: "Quitter la liste d’attente ?",
+      message: "Vous perdrez votre rang.",
+      confirm: "Quitter la liste"
+    },
     dismiss: "Rester"
   },
   cancel: {
@@ -80,7 +83,7 @@ export const games: typeof english = {
   },
   detail: {
     options: "Plus d’options",
-    distanceFrom: "À {{distance}} · {{origin}}",
+    distanceFrom: "À {{distance}} de {{origin}}",
     addToCalendar: "Ajouter au calendrier",
     calendarDenied: "Autorisez Cochonnet à utiliser le calendrier dans les réglages du téléphone.",
     postAgain: "Publier à nouveau",

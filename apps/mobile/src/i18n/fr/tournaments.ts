@@ -1,7 +1,7 @@
 import type { tournaments as english } from "../en/tournaments";
 
 export const tournaments: typeof english = {
-  badge: "Concours",
+  kind: "Concours",
   approved: "Validé",
   licenceRequired: "Licence obligatoire",
   facts: { format: "Formule", category: "Catégorie", entryFee: "Engagement" },

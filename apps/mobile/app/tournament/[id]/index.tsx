@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { TournamentDetailScreen } from "@/screens/TournamentDetailScreen";
+
+export default function TournamentDetailRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <TournamentDetailScreen tournamentId={id} />;
+}
