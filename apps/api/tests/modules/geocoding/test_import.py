@@ -48,6 +48,7 @@ class TestImport:
         [
             RUOMS,
             "town,Dunkerque,,59140,FR,51.03,2.34,",
+            "town,Annemase,,74100,FR,46.19,6.24,",
             "town,Lyon 6e Arrondissement,,69006,FR,45.775,4.855,",
         ],
     )

@@ -18,7 +18,12 @@ from cochonnet.modules.geocoding.records import (
     build_key_records,
     derive_place_id,
 )
-from cochonnet.modules.geocoding.town_identity import build_district_name, build_identity_key, match_towns
+from cochonnet.modules.geocoding.town_identity import (
+    build_district_name,
+    build_identity_key,
+    list_respellings,
+    match_towns,
+)
 from cochonnet.modules.geocoding.world_data import build_world_records
 
 # Rows of one name in one geohash cell are one place: 5 km for a town, 40 m for a pitch, 150 m for a campsite.
@@ -79,7 +84,9 @@ def _group_rows(rows: list[PlaceRow], source: str) -> tuple[list[PlaceRecord], d
 async def _match_known_towns(session: AsyncSession, places: list[PlaceRecord]) -> dict[int, PlaceRecord]:
     towns = [place for place in places if place.kind == PlaceKind.TOWN]
     identity_keys = list({build_identity_key(town.name) for town in towns})
-    return match_towns(towns, await repository.list_towns_by_keys(session, identity_keys))
+    homonyms = await repository.list_towns_by_keys(session, identity_keys)
+    respellings = list_respellings(towns, await repository.map_nearest_towns(session, towns))
+    return match_towns(towns, homonyms + respellings)
 
 
 async def _add_surroundings(session: AsyncSession, places: list[PlaceRecord]) -> list[PlaceRecord]:

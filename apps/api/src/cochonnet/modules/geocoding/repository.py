@@ -13,6 +13,9 @@ from cochonnet.modules.geocoding.records import KeyKind, PlaceRecord, Point
 
 PLACE_COLUMNS = [Place.__table__.c[field] for field in PlaceRecord._fields]
 
+_NEIGHBOUR_COUNT = 10
+_MAX_HOMONYM_COUNT = 200
+
 
 def to_place_record(row: Row[*tuple[Any, ...]]) -> PlaceRecord:
     """Convert a row that starts with PLACE_COLUMNS."""
@@ -47,12 +50,14 @@ async def map_nearest_towns(session: AsyncSession, places: Sequence[PlaceRecord]
         .table_valued("id", "lat", "lng", "country_code")
         .render_derived()
     )
-    town = (
+    # Filtering by country inside the index scan would walk the world for a place with a wrong country code.
+    neighbours = (
         _select_towns_by_distance(origins.c.lat, origins.c.lng)
-        .where(Place.country_code == origins.c.country_code)
-        .limit(1)
+        .limit(_NEIGHBOUR_COUNT)
+        .correlate(origins)
         .lateral()
     )
+    town = select(neighbours).where(neighbours.c.country_code == origins.c.country_code).limit(1).lateral()
     rows = await session.execute(select(town, origins.c.id).select_from(origins.join(town, true())))
     return {row[-1]: to_place_record(row) for row in rows}
 
@@ -61,10 +66,18 @@ async def list_towns_by_keys(
     session: AsyncSession | AsyncConnection, keys: list[str]
 ) -> list[tuple[str, PlaceRecord]]:
     """Return each pair of a key and a town whose name, alias or postcode has exactly that key."""
+    sought = func.unnest(literal(keys, ARRAY(Text))).table_valued("key").render_derived()
+    homonyms = (
+        select(PlaceKey.key, PlaceKey.place_id)
+        .where(PlaceKey.key == sought.c.key, PlaceKey.kind != KeyKind.INNER_WORD)
+        .order_by(PlaceKey.population.desc())
+        .limit(_MAX_HOMONYM_COUNT)
+        .lateral()
+    )
     rows = await session.execute(
-        select(*PLACE_COLUMNS, PlaceKey.key)
-        .join(PlaceKey, PlaceKey.place_id == Place.id)
-        .where(PlaceKey.key == any_(literal(keys, ARRAY(Text))), PlaceKey.kind != KeyKind.INNER_WORD, IS_TOWN)
+        select(*PLACE_COLUMNS, homonyms.c.key)
+        .select_from(sought.join(homonyms, true()).join(Place, Place.id == homonyms.c.place_id))
+        .where(IS_TOWN)
     )
     return [(row.key, to_place_record(row)) for row in rows]
 

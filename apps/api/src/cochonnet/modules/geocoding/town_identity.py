@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from difflib import get_close_matches
 
 from cochonnet.modules.geocoding.distance import calculate_distance_km
 from cochonnet.modules.geocoding.normalization import build_search_key
@@ -9,6 +10,7 @@ from cochonnet.modules.geocoding.records import PlaceRecord
 
 # Data sets locate a town at its centre or at the centroid of its territory, which can be this far apart.
 _SAME_TOWN_DISTANCE_KM = 20
+_MIN_NAME_SIMILARITY = 0.9
 
 _NUMBERED_DISTRICT = re.compile(r"(Paris|Lyon|Marseille) 0?(\d{1,2})", re.IGNORECASE)
 
@@ -27,6 +29,20 @@ def get_postal_name(name: str) -> str:
 
 def build_identity_key(name: str) -> str:
     return build_search_key(build_district_name(name) or name)
+
+
+def list_respellings(
+    towns: list[PlaceRecord], nearest_towns: dict[int, PlaceRecord]
+) -> list[tuple[str, PlaceRecord]]:
+    """Pair the key of each town with its nearest known town where only the spelling differs."""
+    pairs = [
+        (build_identity_key(town.name), nearest_towns[town.id]) for town in towns if town.id in nearest_towns
+    ]
+    return [
+        (key, nearest_town)
+        for key, nearest_town in pairs
+        if get_close_matches(key, [build_identity_key(nearest_town.name)], cutoff=_MIN_NAME_SIMILARITY)
+    ]
 
 
 def match_towns(
