@@ -1,1 +1,1 @@
-export default function Route() { return null; }
+export { MapScreen as default } from "@/screens/MapScreen";

@@ -7,7 +7,12 @@ import type { MapCamera } from "@/utilities/map/viewport";
 
 const FakeMarker = memo(function FakeMarker({ marker, onPress }: MarkerViewProps) {
   return (
-    <Pressable testID="map-marker" role="button" aria-label={marker.label} onPress={() => onPress?.(marker.id)}>
+    <Pressable
+      testID="map-marker"
+      role="button"
+      aria-label={marker.label}
+      onPress={() => onPress?.(marker.id)}
+    >
       {marker.content}
     </Pressable>
   );

@@ -61,6 +61,9 @@ export function OfflineMapView({ ref, ...props }: MapViewProps): ReactElement {
     createdMap.keyboard.disableRotation();
     createdMap.on("moveend", () => reportCamera(createdMap));
     createdMap.on("click", (event) => reportPress(event));
+    // Screenshots wait for this attribute.
+    createdMap.on("render", () => createdMap.getContainer().setAttribute("data-idle", "false"));
+    createdMap.on("idle", () => createdMap.getContainer().setAttribute("data-idle", "true"));
     setMap(createdMap);
     return () => createdMap.remove();
   }, [bottomOverdraw, initialCamera, isStatic]);
@@ -70,7 +73,9 @@ export function OfflineMapView({ ref, ...props }: MapViewProps): ReactElement {
   }, [map, colorScheme, circle, isStatic]);
 
   return (
-    <LongPressSurface onLongPress={(offset) => map && props.onLongPress?.(offsetCenter(readCamera(map), offset))}>
+    <LongPressSurface
+      onLongPress={(offset) => map && props.onLongPress?.(offsetCenter(readCamera(map), offset))}
+    >
       <div ref={containerRef} style={{ height: `calc(100% + ${bottomOverdraw}px)` }} />
       <span style={{ ...CAPTION_STYLE, color: MAP_COLORS[colorScheme].label }}>
         {isStatic ? "Development map" : "Development map · © GeoNames"}

@@ -20,6 +20,7 @@ export const OfflineMarker = memo(function OfflineMarker(props: MarkerViewProps 
     return () => void mapMarker.remove();
   }, [element, lat, lng, map, marker.zIndex]);
 
+  if (marker.isDecorative) return createPortal(marker.content, element);
   return createPortal(
     <Pressable role="button" aria-label={marker.label} onPress={() => onPress?.(marker.id)}>
       {marker.content}

@@ -43,7 +43,10 @@ function createLayers({ colorScheme, circle }: MapStyleOptions): LayerSpecificat
       type: "raster",
       source: "streets",
       minzoom: 9.5,
-      paint: { "raster-fade-duration": 0, "raster-opacity": ["interpolate", ["linear"], ["zoom"], 9.5, 0, 11, 1] }
+      paint: {
+        "raster-fade-duration": 0,
+        "raster-opacity": ["interpolate", ["linear"], ["zoom"], 9.5, 0, 11, 1]
+      }
     },
     { id: "lakes", type: "fill", source: "lakes", paint: { "fill-color": colors.water } },
     {
@@ -91,7 +94,10 @@ export function createMapStyle(options: MapStyleOptions): StyleSpecification {
   const sources: Record<string, SourceSpecification> = {
     ...Object.fromEntries(worldDataNames.map((name) => [name, createSource(name)])),
     streets: { type: "raster", tiles: [`streets://${colorScheme}/{z}/{x}/{y}`], tileSize: 256 },
-    circle: { type: "geojson", data: { type: "MultiPolygon", coordinates: circle ? [[traceCircle(circle)]] : [] } }
+    circle: {
+      type: "geojson",
+      data: { type: "MultiPolygon", coordinates: circle ? [[traceCircle(circle)]] : [] }
+    }
   };
   const { land, water } = MAP_COLORS[colorScheme];
   return {

@@ -26,13 +26,22 @@ function addLine(path: Path2D, points: Vector[]): void {
 }
 
 /** Traces a grid of irregular districts: avenues around each, streets across it, and sometimes a park. */
-function traceDistricts(tile: Vector, districtsPerTile: number): Record<"avenues" | "streets" | "parks", Path2D> {
+function traceDistricts(
+  tile: Vector,
+  districtsPerTile: number
+): Record<"avenues" | "streets" | "parks", Path2D> {
   const paths = { avenues: new Path2D(), streets: new Path2D(), parks: new Path2D() };
-  const center = rotate([(tile[0] + 0.5) * districtsPerTile, (tile[1] + 0.5) * districtsPerTile], -GRID_ANGLE);
+  const center = rotate(
+    [(tile[0] + 0.5) * districtsPerTile, (tile[1] + 0.5) * districtsPerTile],
+    -GRID_ANGLE
+  );
   const reach = Math.ceil(districtsPerTile * 0.65) + 1;
 
   function locateCorner(column: number, row: number): Vector {
-    const [x, y] = rotate([column + 0.3 * hashCell(column, row, 1), row + 0.3 * hashCell(column, row, 2)], GRID_ANGLE);
+    const [x, y] = rotate(
+      [column + 0.3 * hashCell(column, row, 1), row + 0.3 * hashCell(column, row, 2)],
+      GRID_ANGLE
+    );
     return [(x / districtsPerTile - tile[0]) * TILE_SIZE_PX, (y / districtsPerTile - tile[1]) * TILE_SIZE_PX];
   }
 
@@ -59,7 +68,8 @@ function traceDistricts(tile: Vector, districtsPerTile: number): Record<"avenues
   }
 
   for (let column = Math.floor(center[0]) - reach; column <= center[0] + reach; column += 1) {
-    for (let row = Math.floor(center[1]) - reach; row <= center[1] + reach; row += 1) traceDistrict(column, row);
+    for (let row = Math.floor(center[1]) - reach; row <= center[1] + reach; row += 1)
+      traceDistrict(column, row);
   }
   return paths;
 }

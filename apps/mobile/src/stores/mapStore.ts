@@ -15,7 +15,9 @@ export const useMapStore = createDeviceStore({
 });
 
 /** Holds a request from another screen until the Map screen has applied it. */
-export const useMapFocusStore = create<{ requestedCamera: MapCamera | null }>(() => ({ requestedCamera: null }));
+export const useMapFocusStore = create<{ requestedCamera: MapCamera | null }>(() => ({
+  requestedCamera: null
+}));
 
 export function focusMapOn({ lat, lng }: Coordinates, zoom: number = ZOOM.town): void {
   useMapFocusStore.setState({ requestedCamera: { center: { lat, lng }, zoom } });

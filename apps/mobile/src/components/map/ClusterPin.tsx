@@ -31,7 +31,12 @@ export function ClusterPin({ itemCount, isSelected }: ClusterPinProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   square: { ...pinShadow, borderWidth: 2, borderColor: colors.background, borderRadius: radius.md + 1 },
-  back: { ...StyleSheet.absoluteFill, left: STACK_OFFSET, bottom: STACK_OFFSET, backgroundColor: colors.textMuted },
+  back: {
+    ...StyleSheet.absoluteFill,
+    left: STACK_OFFSET,
+    bottom: STACK_OFFSET,
+    backgroundColor: colors.textMuted
+  },
   front: {
     alignItems: "center",
     justifyContent: "center",

@@ -17,7 +17,11 @@ export function MiniMap({ center: { lat, lng }, height, children }: MiniMapProps
   const styles = useStyles();
   return (
     <View style={[styles.frame, { height }]}>
-      <MapCanvas key={`${lat},${lng}`} isStatic initialCamera={{ center: { lat, lng }, zoom: ZOOM.neighborhood }} />
+      <MapCanvas
+        key={`${lat},${lng}`}
+        isStatic
+        initialCamera={{ center: { lat, lng }, zoom: ZOOM.neighborhood }}
+      />
       {children}
     </View>
   );

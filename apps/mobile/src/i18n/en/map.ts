@@ -21,7 +21,7 @@ export const map = {
   },
   results: {
     label: "Results",
-    loading: "Looking for games…",
+    loadingTitle: "Looking for games…",
     expand: "Show the whole list",
     collapse: "Show the map",
     samePitch: "At this pitch",
@@ -38,14 +38,16 @@ export const map = {
     filteredAction: "Clear filters",
     offlineTitle: "This area is not loaded",
     offlineMessage: "It will load by itself as soon as the connection is back.",
-    errorTitle: "The games could not be loaded"
+    errorTitle: "The games could not be loaded",
+    errorMessage: "Something went wrong on our side. Please try again."
   },
   summary: {
     label: "Summary",
     details: "Details",
     onePlayer: "{{first}} is playing",
     twoPlayers: "{{first}} and {{second}} are playing",
-    manyPlayers: "{{first}} and {{count}} others are playing"
+    manyPlayers_one: "{{first}} and {{count}} other are playing",
+    manyPlayers_other: "{{first}} and {{count}} others are playing"
   },
   post: {
     button: "Post",

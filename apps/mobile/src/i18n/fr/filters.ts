@@ -34,7 +34,11 @@ export const filters: typeof english = {
     following: "Suivis",
     needsSignIn: "Pour choisir un rôle, il faudra vous connecter."
   },
-  freeSeats: { chip: "Places libres", label: "Places libres uniquement", description: "Masquer les parties complètes" },
+  freeSeats: {
+    chip: "Places libres",
+    label: "Places libres uniquement",
+    description: "Masquer les parties complètes"
+  },
   category: "Catégorie du concours",
   approved: { label: "Validés uniquement", description: "Concours vérifiés par un modérateur" },
   poster: { label: "Avec une affiche" }

@@ -6,7 +6,10 @@ export const map: typeof english = {
   locate: "Afficher ma position",
   zoomIn: "Zoomer",
   zoomOut: "Dézoomer",
-  failure: { title: "La carte n’a pas pu être chargée", hint: "La recherche et la liste restent disponibles." },
+  failure: {
+    title: "La carte n’a pas pu être chargée",
+    hint: "La recherche et la liste restent disponibles."
+  },
   origin: { devicePosition: "vous" },
   marker: {
     game_one: "Partie : {{name}}, {{when}}, {{count}} place libre",
@@ -23,7 +26,7 @@ export const map: typeof english = {
   },
   results: {
     label: "Résultats",
-    loading: "Recherche des parties…",
+    loadingTitle: "Recherche des parties…",
     expand: "Afficher toute la liste",
     collapse: "Afficher la carte",
     samePitch: "Sur ce terrain",
@@ -40,14 +43,16 @@ export const map: typeof english = {
     filteredAction: "Effacer les filtres",
     offlineTitle: "Cette zone n’est pas chargée",
     offlineMessage: "Elle s’affichera toute seule dès le retour de la connexion.",
-    errorTitle: "Les parties n’ont pas pu être chargées"
+    errorTitle: "Les parties n’ont pas pu être chargées",
+    errorMessage: "Un problème est survenu de notre côté. Veuillez réessayer."
   },
   summary: {
     label: "Résumé",
     details: "Détails",
     onePlayer: "{{first}} joue",
     twoPlayers: "{{first}} et {{second}} jouent",
-    manyPlayers: "{{first}} et {{count}} autres jouent"
+    manyPlayers_one: "{{first}} et {{count}} autre jouent",
+    manyPlayers_other: "{{first}} et {{count}} autres jouent"
   },
   post: {
     button: "Publier",

@@ -22,7 +22,7 @@ export const GoogleMarker = memo(function GoogleMarker({ marker, onPress }: Mark
   return (
     <Marker
       accessibilityLabel={marker.label}
-      accessibilityRole="button"
+      accessibilityRole={marker.isDecorative ? "image" : "button"}
       anchor={CENTER_ANCHOR}
       coordinate={convertToLatLng(marker.coordinates)}
       onPress={() => onPress?.(marker.id)}

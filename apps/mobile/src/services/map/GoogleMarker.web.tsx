@@ -12,6 +12,7 @@ export const GoogleMarker = memo(function GoogleMarker({ marker, onPress }: Mark
       position={marker.coordinates}
       title={marker.label}
       zIndex={marker.zIndex}
+      clickable={!marker.isDecorative}
       onClick={() => onPress?.(marker.id)}
     >
       {marker.content}

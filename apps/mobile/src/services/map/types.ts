@@ -13,6 +13,8 @@ export interface MapMarker {
   /** Must change whenever `content` does: adapters compare it to skip unchanged markers. */
   contentKey: string;
   zIndex: number;
+  /** Not a control: it takes no focus and no press. */
+  isDecorative?: boolean;
 }
 
 export interface MapCircle {

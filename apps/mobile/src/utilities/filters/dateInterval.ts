@@ -11,6 +11,8 @@ export interface DateInterval {
   to?: string;
 }
 
+type CustomDates = NonNullable<Filters["customDates"]>;
+
 const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
 
 /** Covers whole days in the device's zone, so the result keys a cache for the rest of the day. */
@@ -23,8 +25,17 @@ export function getDateInterval(
     const saturday = addDays(startOfISOWeek(now), DAYS_FROM_MONDAY_TO_SATURDAY);
     return spanDays(saturday, addDays(saturday, 1));
   }
-  if (dateRange === "custom" && customDates) return spanDays(parseISO(customDates.first), parseISO(customDates.last));
+  if (dateRange === "custom" && customDates)
+    return spanDays(parseISO(customDates.first), parseISO(customDates.last));
   return {};
+}
+
+/** Sets one end, and moves the other along if it would be passed. Ignores an incomplete `date`. */
+export function changeCustomDate(dates: CustomDates, end: keyof CustomDates, date: string): CustomDates {
+  // A browser's date field reports "" when cleared, and years such as 0002 while one is being typed.
+  if (!/^2\d{3}-\d\d-\d\d$/.test(date)) return dates;
+  const changedDates = { ...dates, [end]: date };
+  return changedDates.first <= changedDates.last ? changedDates : { first: date, last: date };
 }
 
 function spanDays(firstDay: Date, lastDay: Date): DateInterval {

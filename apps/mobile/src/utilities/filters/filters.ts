@@ -40,3 +40,8 @@ export function countActiveFilters(filters: Filters): number {
     ...(filters.kind === "games" ? [] : tournamentFilters)
   ].filter(Boolean).length;
 }
+
+/** Keeps the result sorted, so that the same choices give the same query key in any order. */
+export function toggleValue<Value extends string>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value].sort();
+}

@@ -37,7 +37,9 @@ export function matchesCriteria(item: MapItem, { games, tournaments }: ItemCrite
 function matchesShared({ pin }: MapItem, { from, to, formats }: SharedCriteria): boolean {
   const startTime = Date.parse(pin.startAt);
   return (
-    isAllowed(pin.format, formats) && (!from || startTime >= Date.parse(from)) && (!to || startTime < Date.parse(to))
+    isAllowed(pin.format, formats) &&
+    (!from || startTime >= Date.parse(from)) &&
+    (!to || startTime < Date.parse(to))
   );
 }
 

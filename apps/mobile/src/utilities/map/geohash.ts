@@ -32,5 +32,7 @@ export function areCellsCovered(cells: string[], coveringCells: string[]): boole
 
 function listCellsOfLength({ south, west, north, east }: Bounds, length: number): string[] {
   if (west <= east) return bboxes(south, west, north, east, length);
-  return [...new Set([...bboxes(south, west, north, 180, length), ...bboxes(south, -180, north, east, length)])];
+  return [
+    ...new Set([...bboxes(south, west, north, 180, length), ...bboxes(south, -180, north, east, length)])
+  ];
 }

@@ -11,15 +11,20 @@ export interface MarkerGroup extends MapContent {
   coordinates: Coordinates;
 }
 
-export const MAX_MARKER_COUNT = 80;
+/** With the distance origin's marker, a phone draws at most 80 views. */
+const MAX_GROUP_COUNT = 79;
 
 const GROUP_RADIUS_PX = 42;
 const PITCH_RADIUS_KM = 0.03;
 
-/** Merges the items and clusters that would overlap at `zoom`, into at most `MAX_MARKER_COUNT` groups. */
+/** Merges the items and clusters that would overlap at `zoom`, into at most `MAX_GROUP_COUNT` groups. */
 export function groupMarkers(content: MapContent, zoom: number): MarkerGroup[] {
   const maxZoom = Math.min(Math.floor(zoom), ZOOM.max);
-  const spatialIndex = new Supercluster<{ index: number }>({ radius: GROUP_RADIUS_PX, extent: 256, maxZoom }).load(
+  const spatialIndex = new Supercluster<{ index: number }>({
+    radius: GROUP_RADIUS_PX,
+    extent: 256,
+    maxZoom
+  }).load(
     listPositions(content).map(({ lat, lng }, index) => ({
       type: "Feature",
       properties: { index },
@@ -29,10 +34,11 @@ export function groupMarkers(content: MapContent, zoom: number): MarkerGroup[] {
 
   let groupingZoom = maxZoom;
   const listFeatures = () => spatialIndex.getClusters([-180, -90, 180, 90], groupingZoom);
-  while (groupingZoom > 0 && listFeatures().length > MAX_MARKER_COUNT) groupingZoom -= 1;
+  while (groupingZoom > 0 && listFeatures().length > MAX_GROUP_COUNT) groupingZoom -= 1;
 
   return listFeatures().map(({ properties, geometry }) => {
-    const leaves = "cluster" in properties ? spatialIndex.getLeaves(properties.cluster_id, Infinity) : [{ properties }];
+    const leaves =
+      "cluster" in properties ? spatialIndex.getLeaves(properties.cluster_id, Infinity) : [{ properties }];
     const indexes = leaves.map((leaf) => leaf.properties.index).sort((first, second) => first - second);
     const [lng = 0, lat = 0] = geometry.coordinates;
     return createGroup(content, indexes, { lat, lng });
@@ -40,8 +46,8 @@ export function groupMarkers(content: MapContent, zoom: number): MarkerGroup[] {
 }
 
 /** True when zooming in could not separate the group's items. */
-export function isSinglePitch({ items, clusters, coordinates }: MarkerGroup): boolean {
-  return clusters.length === 0 && items.every(({ pin }) => calculateDistanceKm(pin, coordinates) <= PITCH_RADIUS_KM);
+export function isSinglePitch({ items, coordinates }: MarkerGroup): boolean {
+  return items.every(({ pin }) => calculateDistanceKm(pin, coordinates) <= PITCH_RADIUS_KM);
 }
 
 /** `indexes` refer to `listPositions(content)`: the items, then the clusters. */

@@ -20,7 +20,15 @@ export interface EdgeInsets {
   horizontal: number;
 }
 
-export const ZOOM = { world: 2, region: 9, town: 13, district: 14, neighborhood: 15, street: 16, max: 18 } as const;
+export const ZOOM = {
+  world: 2,
+  region: 9,
+  town: 13,
+  district: 14,
+  neighborhood: 15,
+  street: 16,
+  max: 18
+} as const;
 
 /** Returns the coordinates that lie `offset` pixels from the camera's center. */
 export function offsetCenter({ center, zoom }: MapCamera, offset: Point): Coordinates {
@@ -52,7 +60,10 @@ export function fitCamera(
   );
   const zoom = Math.max(0, Math.min(Math.log2(scale), maxZoom));
   const middle = unprojectPoint({ x: horizontal.middle, y: vertical.middle }, 0);
-  return { center: offsetCenter({ center: middle, zoom }, { x: 0, y: (insets.bottom - insets.top) / 2 }), zoom };
+  return {
+    center: offsetCenter({ center: middle, zoom }, { x: 0, y: (insets.bottom - insets.top) / 2 }),
+    zoom
+  };
 }
 
 function measureRange(values: number[]): { middle: number; length: number } {

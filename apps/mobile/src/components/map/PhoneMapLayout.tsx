@@ -1,0 +1,73 @@
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { MapScreenModel } from "@/hooks/map/useMapScreen";
+import { createStyles, layout, spacing } from "@/theme";
+
+import { ItemSummary } from "./ItemSummary";
+import { MapButtons } from "./MapButtons";
+import { MapSearchBar } from "./MapSearchBar";
+import { ResultsMap } from "./ResultsMap";
+import { ResultsSheet } from "./ResultsSheet";
+import { SHEET_CORNER_RADIUS, SHEET_HANDLE_HEIGHT, sheetSurfaceProps } from "./SheetSurface";
+
+const COLLAPSED_HEIGHT = { min: 170, max: 212, windowRatio: 0.26 };
+
+/** The map ends where the collapsed sheet starts, so every listed item is really in view. */
+export function PhoneMapLayout({ model }: { model: MapScreenModel }) {
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top + spacing.md;
+  const { min, max, windowRatio } = COLLAPSED_HEIGHT;
+  const collapsedHeight = Math.min(
+    Math.max(Math.round(useWindowDimensions().height * windowRatio), min),
+    max
+  );
+  const [searchBarHeight, setSearchBarHeight] = useState(0);
+  const [summaryHeight, setSummaryHeight] = useState(collapsedHeight);
+  const { selection, dialogs } = model;
+  const summaryItem = selection.items.length === 1 ? selection.items[0] : undefined;
+
+  return (
+    <View style={[styles.screen, { paddingBottom: collapsedHeight }]}>
+      <ResultsMap model={model} bottomOverdraw={SHEET_CORNER_RADIUS} />
+      <View
+        pointerEvents="box-none"
+        style={[styles.searchBar, { top: topInset }]}
+        onLayout={({ nativeEvent }) => setSearchBarHeight(nativeEvent.layout.height)}
+      >
+        <MapSearchBar dialogs={dialogs} isFloating />
+      </View>
+      <View
+        pointerEvents="box-none"
+        style={[styles.buttons, { bottom: summaryItem ? summaryHeight : collapsedHeight }]}
+      >
+        <MapButtons dialogs={dialogs} />
+      </View>
+      {summaryItem ? (
+        <BottomSheet
+          {...sheetSurfaceProps}
+          enablePanDownToClose
+          animateOnMount={false}
+          onClose={selection.clear}
+        >
+          <BottomSheetView
+            style={{ minHeight: collapsedHeight - SHEET_HANDLE_HEIGHT }}
+            onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)}
+          >
+            <ItemSummary item={summaryItem} onClose={selection.clear} />
+          </BottomSheetView>
+        </BottomSheet>
+      ) : (
+        <ResultsSheet model={model} collapsedHeight={collapsedHeight} topInset={topInset + searchBarHeight} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: "hidden", backgroundColor: colors.surfaceSecondary },
+  searchBar: { position: "absolute", left: 0, right: 0 },
+  buttons: { position: "absolute", right: layout.gutter, paddingBottom: spacing.md }
+}));

@@ -1,0 +1,56 @@
+import type { ComponentType } from "react";
+import { useTranslation } from "react-i18next";
+import type { FlatListProps } from "react-native";
+
+import { Notice } from "@/components/ui";
+import type { MapScreenModel } from "@/hooks/map/useMapScreen";
+import { createStyles, layout, spacing } from "@/theme";
+import { countItems, getItemKey, type MapItem } from "@/utilities/map/mapItems";
+
+import { ResultCard } from "./ResultCard";
+import { ResultsEmptyState } from "./ResultsEmptyState";
+
+interface ResultsListProps {
+  model: MapScreenModel;
+  /** A list inside the bottom sheet must be the sheet's own, to share its gestures. */
+  List: ComponentType<FlatListProps<MapItem>>;
+}
+
+function renderCard({ item }: { item: MapItem }) {
+  return <ResultCard item={item} />;
+}
+
+/** Lists what is in view, soonest first, or the items of the selected pitch. */
+export function ResultsList({ model: { results, selection }, List }: ResultsListProps) {
+  const { t } = useTranslation("map");
+  const styles = useStyles();
+  const { items, clusters } =
+    selection.items.length > 1 ? { items: selection.items, clusters: [] } : results.visibleContent;
+  const clusteredCount = countItems({ items: [], clusters });
+
+  return (
+    <List
+      testID="results"
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderCard}
+      initialNumToRender={8}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        clusteredCount > 0 ? (
+          <Notice
+            icon="search"
+            title={t("results.zoomTitle", { count: clusteredCount })}
+            message={t("results.zoomMessage")}
+          />
+        ) : null
+      }
+      ListEmptyComponent={clusteredCount > 0 ? null : <ResultsEmptyState results={results} />}
+    />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  content: { gap: spacing.md - 2, paddingHorizontal: layout.gutter, paddingTop: 2, paddingBottom: spacing.lg }
+}));

@@ -1,0 +1,72 @@
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { MapScreenModel } from "@/hooks/map/useMapScreen";
+import { createStyles, floatingShadow, layout, spacing } from "@/theme";
+
+import { ItemSummary } from "./ItemSummary";
+import { MapButtons } from "./MapButtons";
+import { MapSearchBar } from "./MapSearchBar";
+import { ResultsHeader } from "./ResultsHeader";
+import { ResultsList } from "./ResultsList";
+import { ResultsMap } from "./ResultsMap";
+import { ZoomButtons } from "./ZoomButtons";
+
+export function WideMapLayout({ model }: { model: MapScreenModel }) {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  const { controller, selection, dialogs } = model;
+  const summaryItem = selection.items.length === 1 ? selection.items[0] : undefined;
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.panel, { paddingTop }]}>
+        <MapSearchBar dialogs={dialogs} isFloating={false} />
+        <ResultsHeader model={model} />
+        <ResultsList model={model} List={FlatList} />
+      </View>
+      <View style={styles.map}>
+        <ResultsMap model={model} />
+        <View pointerEvents="box-none" style={[styles.overlay, { paddingTop }]}>
+          <ZoomButtons controller={controller} />
+          <View pointerEvents="box-none" style={styles.bottomRow}>
+            <MapButtons dialogs={dialogs} />
+            {summaryItem && (
+              <View style={styles.summary}>
+                <ItemSummary item={summaryItem} onClose={selection.clear} />
+              </View>
+            )}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
+  panel: { width: layout.panelWidth, borderRightWidth: 1, borderColor: colors.border },
+  map: { flex: 1, overflow: "hidden", backgroundColor: colors.surfaceSecondary },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: "space-between",
+    padding: spacing.lg,
+    paddingBottom: 32
+  },
+  bottomRow: {
+    flexDirection: "row-reverse",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: spacing.md
+  },
+  summary: {
+    ...floatingShadow,
+    width: layout.panelWidth,
+    maxWidth: "100%",
+    backgroundColor: colors.background,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: spacing.xxl
+  }
+}));

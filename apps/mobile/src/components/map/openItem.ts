@@ -1,0 +1,7 @@
+import { router } from "expo-router";
+
+import type { MapItem } from "@/utilities/map/mapItems";
+
+export function openItem({ kind, pin }: MapItem): void {
+  router.push(`/${kind}/${pin.id}`);
+}

@@ -1,0 +1,63 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+
+import { getItemKey, type MapContent, type MapItem } from "@/utilities/map/mapItems";
+import { isSinglePitch, type MarkerGroup } from "@/utilities/map/markerGroups";
+import { offsetCenter, ZOOM } from "@/utilities/map/viewport";
+import { projectCoordinates } from "@/utilities/map/mercator";
+
+import type { ViewportController } from "./useMapViewport";
+
+const ZOOM_STEP = 2;
+/** A summary can cover the map below this fraction of its height. */
+const UNCOVERED_HEIGHT_RATIO = 0.7;
+
+export interface MapSelection {
+  /** One item shows as a summary, and the several items of one pitch as a list. */
+  items: MapItem[];
+  pressGroup: (group: MarkerGroup) => void;
+  clear: () => void;
+}
+
+export function useMapSelection(controller: ViewportController, visibleContent: MapContent): MapSelection {
+  const { viewport, moveCamera } = controller;
+  const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(new Set());
+  const items = useMemo(
+    () => visibleContent.items.filter((item) => selectedKeys.has(getItemKey(item))),
+    [selectedKeys, visibleContent]
+  );
+  const clear = useCallback(() => setSelectedKeys(new Set()), []);
+  const hasSelection = items.length > 0;
+  // An item that was filtered or panned out of view does not come back selected.
+  if (!hasSelection && selectedKeys.size > 0) clear();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasSelection || Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        clear();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [clear, hasSelection])
+  );
+
+  function pressGroup(group: MarkerGroup): void {
+    if (!viewport) return;
+    const { camera, size } = viewport;
+    const canSplit = group.clusters.length > 0 || (!isSinglePitch(group) && camera.zoom < ZOOM.max);
+    if (canSplit) {
+      return moveCamera({ center: group.coordinates, zoom: Math.min(camera.zoom + ZOOM_STEP, ZOOM.max) });
+    }
+
+    setSelectedKeys(new Set(group.items.map(getItemKey)));
+    const offsetY =
+      projectCoordinates(group.coordinates, camera.zoom).y - projectCoordinates(camera.center, camera.zoom).y;
+    const coveredHeight = offsetY - (UNCOVERED_HEIGHT_RATIO - 0.5) * size.height;
+    if (coveredHeight > 0)
+      moveCamera({ ...camera, center: offsetCenter(camera, { x: 0, y: coveredHeight }) });
+  }
+
+  return { items, pressGroup, clear };
+}

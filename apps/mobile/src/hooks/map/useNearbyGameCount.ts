@@ -1,0 +1,25 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { createNearbyRequest, getAreaOptions } from "@/api/mapItems";
+import { useHiddenGameIds } from "@/hooks/moderation/useHiddenGameIds";
+import { useNow } from "@/hooks/useNow";
+import { useApi } from "@/providers/ServicesProvider";
+import { useFiltersStore } from "@/stores/filtersStore";
+import { filterContent } from "@/utilities/filters/filterContent";
+import { createItemCriteria } from "@/utilities/filters/itemCriteria";
+import type { Coordinates } from "@/utilities/geo/coordinates";
+
+const DEFAULT_RADIUS_KM = 10;
+
+/** Counts the games within the distance filter that pass the date, format and free-seat filters. */
+export function useNearbyGameCount(center: Coordinates): { gameCount: number | undefined; radiusKm: number } {
+  const filters = useFiltersStore();
+  const hiddenGameIds = useHiddenGameIds();
+  const now = useNow();
+  const radiusKm = filters.maxDistanceKm ?? DEFAULT_RADIUS_KM;
+  const criteria = createItemCriteria({ ...filters, kind: "games" }, now);
+  const { data } = useQuery(getAreaOptions(useApi(), createNearbyRequest(center, radiusKm, criteria)));
+  const content =
+    data && filterContent(data, { criteria, distanceLimit: { center, radiusKm }, hiddenGameIds, now });
+  return { gameCount: content?.items.length, radiusKm };
+}
