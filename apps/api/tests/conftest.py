@@ -23,6 +23,8 @@ pytest_plugins = [
     "tests.support.users",
     "tests.support.outbox",
     "tests.support.games",
+    "tests.support.tournaments",
+    "tests.support.seasons",
     "tests.support.places",
 ]
 

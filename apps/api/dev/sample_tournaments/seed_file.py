@@ -3,8 +3,6 @@
 import hashlib
 import json
 from collections.abc import Sequence
-from concurrent.futures import ThreadPoolExecutor
-from functools import partial
 from io import BytesIO
 from pathlib import Path
 from uuid import uuid4
@@ -21,8 +19,7 @@ JPEG_QUALITY = 95
 
 def write_seed_file(directory: Path, records: Sequence[SeedRecord]) -> Path:
     directory.mkdir(parents=True, exist_ok=True)
-    with ThreadPoolExecutor() as executor:
-        file_names = list(executor.map(partial(write_poster, directory), records, range(len(records))))
+    file_names = [write_poster(directory, record, index) for index, record in enumerate(records)]
     for stale_path in set(directory.glob("*.jpg")) - {directory / name for name in file_names}:
         stale_path.unlink(missing_ok=True)
     path = directory / "tournaments.json"

@@ -8,7 +8,6 @@ from cochonnet.modules.moderation import repository
 from cochonnet.modules.moderation.errors import CannotBlockSelfError, UserNotFoundError
 from cochonnet.modules.moderation.schemas import BlockList
 from cochonnet.modules.users import block_repository
-from cochonnet.modules.users.repository import get_user
 from cochonnet.modules.users.schemas import PublicUser
 
 
@@ -23,9 +22,10 @@ async def get_block_list(session: AsyncSession, blocker_id: UUID) -> BlockList:
 async def block_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
     if blocked_id == blocker_id:
         raise CannotBlockSelfError
-    if await get_user(session, blocked_id) is None:
-        raise UserNotFoundError
+    # Games are locked before the other user's row, as in that user's account deletion.
     await separate_users(session, blocker_id=blocker_id, blocked_id=blocked_id)
+    if not await repository.retain_user(session, blocked_id):
+        raise UserNotFoundError
     await block_repository.add_block(session, blocker_id=blocker_id, blocked_id=blocked_id)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.modules.moderation import repository
+from cochonnet.modules.moderation.errors import UserNotFoundError
 from cochonnet.modules.moderation.schemas import ReportCreate
 from cochonnet.modules.moderation.targets import TARGET_FINDERS, ReportTarget
 from cochonnet.modules.notifications.service import enqueue_moderator_mail
@@ -17,6 +18,8 @@ async def submit_report(
 ) -> None:
     """Store the report and mail the moderator. Repeating a report sends no second mail."""
     target = await TARGET_FINDERS[report.target_type](session, report.target_id)
+    if target.author_id and not await repository.retain_user(session, target.author_id):
+        raise UserNotFoundError
     if await repository.add_report(
         session, report, reporter_id=reporter_id, reported_user_id=target.author_id
     ):

@@ -11,6 +11,7 @@ from cochonnet.modules.moderation.models import Report
 from cochonnet.modules.moderation.schemas import ReportCreate
 from cochonnet.modules.tournaments.models import Tournament
 from cochonnet.modules.users.block_repository import select_blocked_user_ids
+from cochonnet.modules.users.models import User
 
 
 async def get_game(session: AsyncSession, game_id: str) -> Game | None:
@@ -21,6 +22,12 @@ async def get_tournament(session: AsyncSession, tournament_id: str) -> Tournamen
     return await session.scalar(
         select(Tournament).where(Tournament.id == tournament_id, ~Tournament.is_hidden)
     )
+
+
+async def retain_user(session: AsyncSession, user_id: UUID) -> bool:
+    """Return whether the user exists, and keep the row from being deleted until the commit."""
+    statement = select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
+    return await session.scalar(statement) is not None
 
 
 async def add_report(

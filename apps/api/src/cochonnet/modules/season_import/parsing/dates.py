@@ -1,7 +1,7 @@
 """Dates such as `05/06/2027`, `sam. 12 juin 2027`, `2027-07-03` or `June 5th`."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Mapping
 from datetime import UTC, date, datetime
 
 from babel.dates import get_day_names, get_month_names
@@ -20,24 +20,28 @@ LEADING_WORD_PATTERN = re.compile(r"(?:le )?(?!mar\W+\d+\w*(?:\W+\d+)?$)(?P<word
 PROBE_DEFAULTS = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 2, tzinfo=UTC))
 
 
-def list_spellings(names: Sequence[str]) -> tuple[str, ...]:
-    """Return each name in full and cut to three and four letters. "jui" could be June or July."""
-    return tuple({fold_text(name)[:length] for name in names for length in (3, 4, None)} - {"jui"})
+def index_spellings(get_names: Callable[..., Mapping[int, str]]) -> dict[str, int]:
+    """Map each name, in full and cut to three or four letters, to its number."""
+    return {
+        fold_text(name)[:length]: number
+        for language in LANGUAGES
+        for number, name in get_names(locale=language).items()
+        for length in (3, 4, None)
+    }
 
 
-WEEKDAY_BY_SPELLING = {
-    spelling: weekday
-    for weekday in range(7)
-    for spelling in list_spellings([get_day_names(locale=language)[weekday] for language in LANGUAGES])
-}
+WEEKDAY_BY_SPELLING = index_spellings(get_day_names)
+MONTH_BY_SPELLING = index_spellings(get_month_names)
+# It abbreviates both "juin" and "juillet".
+del MONTH_BY_SPELLING["jui"]
 
 
 class BilingualParserInfo(parser.parserinfo):
-    JUMP = [*parser.parserinfo.JUMP, "er", "le", "the"]  # noqa: RUF012 (dateutil's extension point)
-    MONTHS = [  # noqa: RUF012 (dateutil's extension point)
-        list_spellings([get_month_names(locale=language)[month] for language in LANGUAGES])
-        for month in range(1, 13)
-    ]
+    def jump(self, name: str) -> bool:
+        return name in {"er", "le", "the"} or super().jump(name)
+
+    def month(self, name: str) -> int | None:
+        return MONTH_BY_SPELLING.get(name.lower())
 
 
 DATE_PARSER = parser.parser(BilingualParserInfo())

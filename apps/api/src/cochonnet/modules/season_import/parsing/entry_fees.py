@@ -16,7 +16,7 @@ UNIT_PATTERNS = {
     EntryFeeUnit.PLAYER: r"player|person|each|pp|joueur|joueuse|personne|pers|tete|participant|j",
 }
 UNIT_PHRASE_PATTERN = re.compile(
-    rf"/|\b(par|per|a|l[ae]|l['’]|{'|'.join(UNIT_PATTERNS.values())})s?\b\.?",
+    rf"/(?!\s*\d)|\b(par|per|a|l[ae]|l['’]|{'|'.join(UNIT_PATTERNS.values())})s?\b\.?",
 )
 FREE_WORDS = {"free", "gratuit", "gratuite", "offert"}
 # The amount with the text on each side of it. In "7€50" the symbol is the decimal mark.
@@ -45,9 +45,9 @@ def check_currency(label: str, currency: str) -> None:
 def parse_fee(text: str, currency: str) -> Decimal:
     if FREE_WORDS.issuperset(split_words(text) or [text]):
         return Decimal(0)
-    match = FEE_PATTERN.fullmatch(UNIT_PHRASE_PATTERN.sub("", fold_text(text)))
-    amount = parse_amount(re.sub(r"\s*€\s*", ",", match["amount"])) if match else None
-    if match is None or amount is None:
+    match = FEE_PATTERN.fullmatch(UNIT_PHRASE_PATTERN.sub(" ", fold_text(text)))
+    amount = parse_amount(re.sub(r" ?€ ?", ",", match["amount"])) if match else None
+    if match is None or amount is None or text.count("€") > 1:
         raise CellError(ProblemCode.INVALID)
     for label in (match["prefix"], match["suffix"], "€" if "€" in text else ""):
         check_currency(label.strip(" ()"), currency)

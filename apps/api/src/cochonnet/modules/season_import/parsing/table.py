@@ -51,7 +51,8 @@ def find_table(grids: list[Grid]) -> Table:
     headers = [(grid, *find_header(grid)) for grid in grids]
     tables = [build_table(grid, index) for grid, index, missing_columns in headers if not missing_columns]
     if not tables:
-        raise SeasonColumnsMissingError(min((missing_columns for *_, missing_columns in headers), key=len))
+        fewest_missing = min((missing_columns for *_, missing_columns in headers), key=len)
+        raise SeasonColumnsMissingError(fewest_missing)
     filled_tables = [table for table in tables if table.rows]
     if len(filled_tables) != 1:
         raise SeasonSeveralSheetsError if filled_tables else SeasonFileEmptyError

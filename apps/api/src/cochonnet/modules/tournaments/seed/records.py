@@ -51,4 +51,4 @@ def parse_records(content: bytes) -> tuple[list[SeedRecord], list[str]]:
     problems += [
         f"{record_id}: id: Appears {count} times" for record_id, count in id_counts.items() if count > 1
     ]
-    return records, problems
+    return [record for record in records if id_counts[record.id] == 1], problems
