@@ -1,0 +1,36 @@
+from tests.support.games import get_refusal, list_player_names
+
+
+async def test_organizer_removes_a_player_with_their_guests(games, organizer, user):
+    game_id = await games.create(organizer, players=[user])
+    await games.set_guests(game_id, user, 1)
+
+    game = (await games.remove_player(game_id, organizer, user)).json()
+
+    assert (list_player_names(game), game["takenSeats"]) == (["César"], 1)
+
+
+async def test_removed_player_is_told_once(games, organizer, user, register_device, list_queued_pushes):
+    game_id = await games.create(organizer, players=[user])
+    await register_device(user)
+
+    await games.remove_player(game_id, organizer, user)
+    await games.remove_player(game_id, organizer, user)
+
+    assert [push["title"] for push in await list_queued_pushes()] == ["The organizer removed you from a game"]
+
+
+async def test_player_cannot_remove_another(games, organizer, user, other_user):
+    game_id = await games.create(organizer, players=[user, other_user])
+
+    response = await games.remove_player(game_id, user, other_user)
+
+    assert get_refusal(response) == (403, "not_organizer")
+
+
+async def test_organizer_cannot_remove_themselves(games, organizer):
+    game_id = await games.create(organizer)
+
+    response = await games.remove_player(game_id, organizer, organizer)
+
+    assert get_refusal(response) == (409, "organizer_cannot_leave")
