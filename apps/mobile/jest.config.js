@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native.*",
   "expo.*",
   "@expo.*",
+  "@formatjs/.*",
   "@gorhom/.*",
   "@shopify/flash-list",
   "standard-navigation",
@@ -36,4 +37,4 @@ function createProject(platform) {
 }
 
 // The first test of a file pays for transforming every module that it renders.
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 120_000 };
+module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 240_000 };

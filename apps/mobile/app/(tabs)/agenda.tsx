@@ -1,1 +1,1 @@
-export default function Route() { return null; }
+export { AgendaScreen as default } from "@/screens/AgendaScreen";

@@ -1,1 +1,1 @@
-export default function Route() { return null; }
+export { PlacesScreen as default } from "@/screens/PlacesScreen";

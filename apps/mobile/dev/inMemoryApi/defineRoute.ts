@@ -10,7 +10,7 @@ export type PathOf<M extends Method> = ClientPathsWithMethod<Client<paths>, M>;
 type JsonBody<M extends Method, P extends PathOf<M>> = paths[P][M] extends {
   requestBody?: { content: { "application/json": infer Body } };
 }
-  ? Body
+  ? NonNullable<Body>
   : never;
 
 /** A route that answers 204 has no body to return. */

@@ -5,6 +5,8 @@ import { showErrorToast } from "@/services/toast";
 
 import { ApiError, hasErrorStatus, isServerUnreachable } from "./errors";
 import { getErrorMessage } from "./getErrorMessage";
+import { offlineQueryOptions } from "./offlineCache";
+import { gameKeys, tournamentKeys } from "./queryKeys";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -22,7 +24,7 @@ export function createQueryClient(connectivity: ConnectivityService): QueryClien
   function recheckIfUnreachable(error: Error): void {
     if (isServerUnreachable(error)) connectivity.recheck();
   }
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: { staleTime: 30_000, retry: (failureCount, error) => !isRefusal(error) && failureCount < 1 },
       // A write is never queued: a join replayed hours later would surprise everyone.
@@ -37,4 +39,8 @@ export function createQueryClient(connectivity: ConnectivityService): QueryClien
       }
     })
   });
+  // Details also enter the cache from the agenda and from writes, without their own query's options.
+  queryClient.setQueryDefaults(gameKeys.all, offlineQueryOptions);
+  queryClient.setQueryDefaults(tournamentKeys.all, offlineQueryOptions);
+  return queryClient;
 }

@@ -17,6 +17,7 @@ export const tournamentKeys = {
 export const accountKeys = {
   all: ["account"] as const,
   profile: ["account", "profile"] as const,
+  pushRegistration: ["account", "pushRegistration"] as const,
   blocks: ["account", "blocks"] as const,
   agenda: ["account", "agenda"] as const,
   upcomingAgenda: ["account", "agenda", "upcoming"] as const,

@@ -1,4 +1,4 @@
-import "./pluralRules";
+import "./intlPolyfills";
 
 import { getLocales, type Locale } from "expo-localization";
 import i18next, { changeLanguage, use as registerPlugin } from "i18next";

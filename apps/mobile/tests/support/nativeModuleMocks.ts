@@ -60,7 +60,7 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 
 jest.mock("expo-localization", () => {
   const getLocales = jest.fn();
-  return { getLocales, useLocales: getLocales };
+  return { getLocales, useLocales: getLocales, useCalendars: () => [{ uses24hourClock: true }] };
 });
 
 jest.mock("expo-audio", () => ({

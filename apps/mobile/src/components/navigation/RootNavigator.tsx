@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvide
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
 
+import { AgendaSync } from "@/components/agenda/AgendaSync";
 import { LiveUpdatesConnection } from "@/components/live/LiveUpdatesConnection";
 import { BackgroundMusic } from "@/components/sound/BackgroundMusic";
 import { ToastHost } from "@/components/ui/ToastHost";
@@ -35,6 +36,7 @@ export function RootNavigator() {
           animation: MODAL_ROUTE_NAMES.includes(route.name) ? "slide_from_bottom" : "default"
         })}
       />
+      <AgendaSync />
       <LiveUpdatesConnection />
       <BackgroundMusic />
       <ToastHost />

@@ -2,7 +2,14 @@ export const common = {
   appName: "Cochonnet",
   loading: "Loading",
   loadFailed: "This could not be loaded",
-  tabs: { label: "Main menu", map: "Map", agenda: "Agenda", places: "Places", account: "Account" },
+  tabs: {
+    label: "Main menu",
+    map: "Map",
+    agenda: "Agenda",
+    agendaWithChanges: "Agenda, with changes",
+    places: "Places",
+    account: "Account"
+  },
   actions: {
     back: "Back",
     cancel: "Cancel",

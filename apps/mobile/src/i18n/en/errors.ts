@@ -1,6 +1,27 @@
-/** Keyed by the API's error codes. */
+/** Keyed by the API's error codes. The season import explains its own. */
 export const errors = {
   unknown: "Something went wrong. Please try again.",
   server_unreachable: "Cochonnet cannot be reached. Check your connection and try again.",
-  game_full: "Game just filled up."
+  account_suspended: "A moderator has suspended your account. Contact us from Account and help.",
+  body_too_large: "This file is too large to send.",
+  cannot_block_self: "You cannot block yourself.",
+  game_cancelled: "This game was cancelled.",
+  game_full: "Game just filled up.",
+  game_not_found: "This game no longer exists.",
+  game_past: "This game has already started.",
+  game_unavailable: "You cannot join this game.",
+  invalid_identity_token: "The sign-in did not go through. Please try again.",
+  not_a_player: "You are no longer in this game.",
+  not_announcer: "Only the person who announced this tournament can change it.",
+  not_enough_seats: "There are not enough free seats.",
+  not_organizer: "Only the organizer can change this game.",
+  organizer_cannot_leave: "As the organizer, you can cancel this game but not leave it.",
+  rate_limited: "That was a lot at once. Wait a minute, then try again.",
+  tournament_cancelled: "This tournament was cancelled.",
+  tournament_not_found: "This tournament no longer exists.",
+  tournament_past: "This tournament has already started.",
+  unauthorized: "Please sign in again.",
+  user_not_found: "This player no longer has an account.",
+  validation_failed: "Some details are not valid. Check them and try again.",
+  waitlist_full: "The waitlist is full."
 };

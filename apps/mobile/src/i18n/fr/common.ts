@@ -4,7 +4,14 @@ export const common: typeof english = {
   appName: "Cochonnet",
   loading: "Chargement",
   loadFailed: "Le chargement a échoué",
-  tabs: { label: "Menu principal", map: "Carte", agenda: "Agenda", places: "Lieux", account: "Compte" },
+  tabs: {
+    label: "Menu principal",
+    map: "Carte",
+    agenda: "Agenda",
+    agendaWithChanges: "Agenda, avec des changements",
+    places: "Lieux",
+    account: "Compte"
+  },
   actions: {
     back: "Retour",
     cancel: "Annuler",

@@ -21,7 +21,7 @@ const dateStyles = {
 /** Building a formatter is slow, and a list formats hundreds of dates. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Shifts the instant and formats it as UTC, because Hermes rejects some zone names that browsers know. */
+/** Shifts the instant and formats it as UTC, so that one formatter serves every zone. */
 function formatInZone({ startAt, timeZone }: ZonedStart, style: keyof typeof dateStyles): string {
   const key = `${getFormatLocale()} ${style}`;
   const formatter =

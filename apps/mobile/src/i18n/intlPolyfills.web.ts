@@ -1,0 +1,2 @@
+// Browsers have the whole Intl API, so the web bundle leaves the polyfills out.
+export {};

@@ -1,0 +1,28 @@
+import { en } from "@/i18n/en";
+import { fr } from "@/i18n/fr";
+import { chooseLocale } from "@/i18n/locale";
+
+function listPlaceholders(messages, prefix = "") {
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === "string"
+      ? [...new Set(value.match(/{{\w+}}/g))].sort().map((placeholder) => `${prefix}${key} ${placeholder}`)
+      : listPlaceholders(value, `${prefix}${key}.`)
+  );
+}
+
+it("has the same placeholders in French as in English", () => {
+  expect(listPlaceholders(fr).sort()).toEqual(listPlaceholders(en).sort());
+});
+
+it.each([
+  [["fr-CA", "en-CA"], "fr-CA"],
+  [["de-CH", "fr-CH"], "fr-CH"],
+  [["th-TH"], "en-GB"]
+])("chooses from the device locales %j the locale %s", (languageTags, expectedLocale) => {
+  const deviceLocales = languageTags.map((languageTag) => ({
+    languageTag,
+    languageCode: languageTag.slice(0, 2)
+  }));
+
+  expect(chooseLocale(deviceLocales)).toBe(expectedLocale);
+});
