@@ -19,6 +19,8 @@ EXPECTED_VALUES = {
 FILES = {
     "utf-8 with BOM": encode_csv(TABLE, encoding="utf-8-sig"),
     "windows-1252": encode_csv(TABLE, encoding="cp1252"),
+    "mac roman": encode_csv(TABLE, encoding="mac_roman"),
+    "note in an ignored column": encode_csv([[*HEADER, "Notes"], build_row(), [*[""] * 6, "To confirm"]]),
     "utf-16 with tabs": encode_csv(TABLE, encoding="utf-16", delimiter="\t"),
     "commas": encode_csv([HEADER, build_row(Mise='"7,50"')], delimiter=", "),
     "carriage returns": encode_csv(TABLE, line_end="\r"),

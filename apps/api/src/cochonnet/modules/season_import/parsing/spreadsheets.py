@@ -7,7 +7,7 @@ from io import BytesIO, StringIO
 from unicodedata import normalize
 from zipfile import ZipFile
 
-from charset_normalizer import from_bytes
+import chardet
 from openpyxl import load_workbook
 
 from cochonnet.core.schemas import FORBIDDEN_CHARACTERS
@@ -25,7 +25,8 @@ MAX_SHEET_COUNT = 20
 MAX_SHEET_ROWS = 5_000
 MAX_SHEET_COLUMNS = 50
 ZIP_SIGNATURE = b"PK\x03\x04"
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "mac_roman"]
+# What spreadsheet programs save French and English text as.
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252", "mac_roman"]
 DELIMITERS = ";,\t|"
 
 
@@ -42,11 +43,12 @@ def read_grids(content: bytes) -> list[Grid]:
 
 
 def read_csv(content: bytes) -> list[Grid]:
-    text = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if text is None:
+    encoding = chardet.detect(content, max_bytes=MAX_FILE_BYTES, include_encodings=ENCODINGS)["encoding"]
+    if encoding is None:
         raise SeasonFileUnreadableError
+    text = content.decode(encoding)
     readers = (
-        csv.reader(StringIO(str(text), newline=""), delimiter=delimiter, skipinitialspace=True)
+        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
         for delimiter in DELIMITERS
     )
     return [[[format_cell(value) for value in row] for row in reader] for reader in readers]

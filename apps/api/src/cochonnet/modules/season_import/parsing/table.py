@@ -65,7 +65,7 @@ def build_table(grid: Grid, header_index: int) -> Table:
     numbered_rows = [
         (number, row)
         for number, row in enumerate(grid[header_index + 1 :], start=header_index + 2)
-        if any(row) and row != header
+        if row != header and any(row[index] for index in indexes.values() if index < len(row))
     ]
     if len(numbered_rows) > MAX_ROW_COUNT:
         raise SeasonTooManyRowsError
