@@ -7,7 +7,7 @@ from PIL import Image, ImageDraw, ImageOps
 from resvg_py import svg_to_bytes
 
 from cochonnet.modules import share_pages
-from dev.sample_posters.typesetting import Typeface
+from dev.sample_tournaments.posters.typesetting import Typeface
 
 IMAGE_SIZE = (1200, 630)
 

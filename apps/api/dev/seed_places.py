@@ -5,11 +5,16 @@ from cochonnet.modules.geocoding.records import WORLD_SOURCE
 from cochonnet.modules.geocoding.repository import count_places
 from cochonnet.modules.geocoding.world_data import read_world_cities
 
-# The smallest extract, which keeps the first start short. `cochonnet places load-world` loads them all.
-MIN_POPULATION = 15000
+# A fifth of the data keeps the first start short. `cochonnet places load-world` loads all of it.
+MIN_POPULATION_ABROAD = 15000
 
 
 async def seed_places(session: AsyncSession) -> None:
-    """Load the world places unless they are present."""
+    """Load every French town and the larger towns abroad, unless towns are present."""
     if not await count_places(session, WORLD_SOURCE):
-        await load_world_places(session, read_world_cities(MIN_POPULATION))
+        cities = [
+            city
+            for city in read_world_cities(500)
+            if city["countrycode"] == "FR" or city["population"] >= MIN_POPULATION_ABROAD
+        ]
+        await load_world_places(session, cities)

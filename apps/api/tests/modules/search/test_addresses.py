@@ -58,3 +58,21 @@ async def test_postcode_alone_locates_a_street(import_places, search_places):
     results = await search_places("4 route de Vallon 07120")
 
     assert results[0]["address"] == "4 route de Vallon, 07120 Ruoms"
+
+
+@pytest.mark.parametrize("text", ["Marseille 13002", "13002 marseille"])
+async def test_town_with_one_of_its_postcodes_is_not_an_address(import_places, search_places, text):
+    await import_places("town,Marseille,,13001,FR,43.3,5.38,", "town,Marseille,,13002,FR,43.3,5.38,")
+
+    assert [(result["kind"], result["name"]) for result in await search_places(text)] == [
+        ("town", "Marseille")
+    ]
+
+
+async def test_town_selects_one_of_many_pitches_with_the_same_name(import_places, search_places):
+    other_pitches = [f"pitch,Boulodrome,Village {index},,FR,45.{index},4.8," for index in range(10, 99)]
+    await import_places(*other_pitches, "pitch,Boulodrome,Saint-Malo,,FR,48.65,-2.0,")
+
+    results = await search_places("Boulodrome, St Malo", geohash=LYON_CELL)
+
+    assert [(result["kind"], result["address"]) for result in results] == [("pitch", "Saint-Malo")]

@@ -27,6 +27,12 @@ async def test_pitch_of_an_upcoming_game_is_found(games, user, search_places, te
     assert (result["kind"], result["name"], result["address"]) == ("pitch", "Place Bellecour", "69002 Lyon")
 
 
+async def test_pitch_of_an_upcoming_tournament_is_found(tournaments, user, search_places):
+    await tournaments.create(user)
+
+    assert [result["name"] for result in await search_places("bellecour")] == ["Boulodrome Bellecour"]
+
+
 async def test_pitch_of_several_games_is_one_result(games, user, search_places):
     await games.create(user)
     await games.create(user, address="Lyon 2e")

@@ -1,6 +1,7 @@
 """Reads an operator's CSV file of towns, pitches and campsites."""
 
 import csv
+import re
 from collections.abc import Iterator
 from itertools import product
 from pathlib import Path
@@ -16,6 +17,7 @@ from pydantic import (
     field_validator,
 )
 
+from cochonnet.core.schemas import SINGLE_LINE
 from cochonnet.modules.geocoding.countries import get_country_name
 from cochonnet.modules.geocoding.normalization import build_search_key
 from cochonnet.modules.geocoding.records import PlaceKind
@@ -23,19 +25,13 @@ from cochonnet.modules.geocoding.records import PlaceKind
 _MAX_TITLE_LINE_COUNT = 20
 _DELIMITERS = ",;\t|"
 _FIVE_DIGIT_POSTCODE_COUNTRIES = frozenset({"DE", "DZ", "ES", "FI", "FR", "HR", "IT", "MX", "TR", "US"})
-_Text = Annotated[str, Field(max_length=200, pattern=r"^[^\x00]*$")]
+_Text = Annotated[str, Field(max_length=200), SINGLE_LINE]
+_GroupedInteger = Annotated[int, BeforeValidator(lambda text: re.sub(r"[ .,](?=\d{3}\b)", "", text))]
 _DecimalNumber = Annotated[float, BeforeValidator(lambda text: text.replace(",", ".").replace("\u2212", "-"))]
 
 
 class PlaceFileError(ValueError):
     """The file cannot be imported. The message has one line per problem."""
-
-
-def _remove_digit_spacing(text: str) -> str:
-    """Refuse a point, which Pydantic would read as a decimal point in "2.000"."""
-    if "." in text:
-        raise ValueError("expected digits without a point")
-    return text.replace(" ", "")
 
 
 class PlaceRow(BaseModel):
@@ -48,7 +44,7 @@ class PlaceRow(BaseModel):
     lng: Annotated[_DecimalNumber, Field(ge=-180, le=180)]
     locality: _Text | None = None
     postcode: _Text | None = None
-    population: Annotated[int, BeforeValidator(_remove_digit_spacing), Field(ge=0, le=100_000_000)] = 0
+    population: Annotated[_GroupedInteger, Field(ge=0, le=100_000_000)] = 0
 
     @field_validator("country_code")
     @classmethod

@@ -6,19 +6,24 @@ from sqlalchemy import ColumnElement, DateTime, Row, and_, bindparam, exists, fu
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.core.clock import get_current_time
+from cochonnet.modules.games.models import IS_LISTED as IS_LISTED_GAME
 from cochonnet.modules.games.models import Game
 from cochonnet.modules.geocoding.models import Place
 from cochonnet.modules.geocoding.posted_pitches import POSTED_CELL_LENGTH
 from cochonnet.modules.geocoding.records import POSTED_SOURCE
+from cochonnet.modules.tournaments.models import IS_LISTED as IS_LISTED_TOURNAMENT
 from cochonnet.modules.tournaments.models import Tournament
 
 _ItemModel = type[Game] | type[Tournament]
-_ITEM_MODELS: tuple[_ItemModel, ...] = (Game, Tournament)
+_LISTED_CONDITIONS: dict[_ItemModel, ColumnElement[bool]] = {
+    Game: IS_LISTED_GAME,
+    Tournament: IS_LISTED_TOURNAMENT,
+}
 _NOW = bindparam("now", type_=DateTime(timezone=True), callable_=get_current_time)
 
 
 def _is_upcoming(model: _ItemModel) -> ColumnElement[bool]:
-    return and_(~model.is_cancelled, ~model.is_hidden, ~model.is_archived, model.start_at > _NOW)
+    return and_(_LISTED_CONDITIONS[model], model.start_at > _NOW)
 
 
 def _is_at_place(model: _ItemModel) -> ColumnElement[bool]:
@@ -32,7 +37,7 @@ def _is_at_place(model: _ItemModel) -> ColumnElement[bool]:
 # A posted pitch disappears as soon as its last item is cancelled, hidden, moved or past.
 IS_LISTED_PLACE = or_(
     Place.source != POSTED_SOURCE,
-    *(exists().where(_is_at_place(model), _is_upcoming(model)) for model in _ITEM_MODELS),
+    *(exists().where(_is_at_place(model), _is_upcoming(model)) for model in _LISTED_CONDITIONS),
 )
 
 
@@ -55,6 +60,6 @@ async def list_unindexed_pitches(session: AsyncSession) -> list[Row[*tuple[Any, 
                 Place.address == model.address,
             ),
         )
-        for model in _ITEM_MODELS
+        for model in _LISTED_CONDITIONS
     )
     return list(await session.execute(union(*statements)))

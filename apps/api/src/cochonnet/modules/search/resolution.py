@@ -61,6 +61,13 @@ async def _resolve_qualified(search: NameSearch, parts: QueryParts) -> list[Matc
     addresses, is_town_certain = await _find_addresses(search, parts)
     if is_street_address(parts.subject):
         return addresses or _build_addresses(", ".join(parts.segments), await search.list_central_towns())
+    # "Toulouse 31500" names one town twice, and "Boulodrome, Ruoms" is the key of a pitch in its locality.
+    subject_key = build_search_key(parts.subject)
+    towns = [
+        Match(town) for town, _ in addresses if build_search_key(get_postal_name(town.name)) == subject_key
+    ]
+    if matches := towns or _to_matches(await search.find_literal(" ".join(parts.segments))):
+        return matches
     return addresses + _to_matches(candidates) if is_town_certain else _to_matches(candidates) + addresses
 
 

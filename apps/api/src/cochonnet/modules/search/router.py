@@ -2,9 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from cochonnet.core.accept_language import PreferredLanguage
 from cochonnet.core.dependencies import ReadConnection
 from cochonnet.core.geohash import GeohashCell
-from cochonnet.core.language import PreferredLanguage
 from cochonnet.core.schemas import SINGLE_LINE
 from cochonnet.modules.search import service
 from cochonnet.modules.search.schemas import GeocodeResponse, KnownPitchesResponse

@@ -3,8 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Request
 from fastapi.responses import HTMLResponse
 
+from cochonnet.core.accept_language import PreferredLanguage
 from cochonnet.core.dependencies import AppSettings, DbSession
-from cochonnet.core.language import Language, PreferredLanguage
+from cochonnet.core.language import Language
 from cochonnet.core.settings import Settings
 from cochonnet.modules.share_pages import association_router, service
 from cochonnet.modules.share_pages.pages import Page

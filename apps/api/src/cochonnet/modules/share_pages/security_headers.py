@@ -8,7 +8,7 @@ from cochonnet.core.settings import Settings
 
 _INLINE_SCRIPT = re.compile(r"<script(?![^>]*\bsrc=)[^>]*>(.*?)</script>", re.DOTALL)
 _GOOGLE_SIGN_IN = "https://accounts.google.com/gsi/"
-_MAP_SCRIPTS = ["https://maps.googleapis.com", "https://maps.gstatic.com"]
+_MAP_SCRIPTS = ["https://maps.googleapis.com", "https://maps.gstatic.com", "blob:"]
 _MAP_DATA = ["https://*.googleapis.com", "https://*.gstatic.com", "https://*.google.com", "data:", "blob:"]
 
 
@@ -48,7 +48,7 @@ def _build_content_security_policy(settings: Settings, index_html: str) -> str:
         "img-src": ["'self'", *_MAP_DATA, "https://*.googleusercontent.com", *settings.web_extra_origins],
         "connect-src": ["'self'", socket_origin, *_MAP_DATA, *settings.web_extra_origins],
         "worker-src": ["'self'", "blob:"],
-        "frame-src": [_GOOGLE_SIGN_IN],
+        "frame-src": ["https://*.google.com"],
         "object-src": ["'none'"],
         "base-uri": ["'none'"],
         "form-action": ["'self'"],

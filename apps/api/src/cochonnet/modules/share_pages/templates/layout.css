@@ -9,14 +9,15 @@ body:has(#root [data-testid="detail-content"]) #share-summary { display: none; }
 
 .share-page { display: flex; flex-direction: column; max-width: 640px; min-height: 100%; margin: 0 auto; }
 .share-hero { position: relative; flex: none; height: 200px; overflow: hidden; background: var(--hero); }
-.share-hero:has(.share-poster) { height: 320px; }
+.share-hero:has(.share-poster), .share-page:has(.share-message) .share-hero { height: 320px; }
 .share-artwork, .share-backdrop { position: absolute; inset: 0; width: 100%; height: 100%; }
-.share-backdrop { object-fit: cover; filter: blur(28px) brightness(0.6); transform: scale(1.3); }
+.share-backdrop { object-fit: cover; filter: blur(28px) brightness(0.45); transform: scale(1.3); }
 .share-poster { position: absolute; inset: 60px 16px 16px; width: calc(100% - 32px); height: 244px; object-fit: contain; filter: drop-shadow(0 6px 16px rgb(0 0 0 / 35%)); }
 .share-brand { position: absolute; top: 6px; left: 4px; display: flex; align-items: center; gap: 8px; min-height: 48px; padding: 0 12px; border-radius: 16px; color: var(--on-hero); font-size: 1.125rem; font-weight: 800; }
 .share-brand::before { content: ""; width: 14px; height: 14px; border-radius: 50%; background: var(--accent); }
 .share-body { display: flex; flex: 1; flex-direction: column; gap: 16px; padding: 16px 16px 24px; }
 .share-heading { display: grid; gap: 8px; }
+.share-message { margin: auto 0; text-align: center; }
 .share-footer { display: grid; gap: 8px; padding: 12px 16px max(16px, env(safe-area-inset-bottom)); border-top: 1px solid var(--border); background: var(--background); text-align: center; }
 .share-actions { display: flex; flex-wrap: wrap; gap: 8px; }
 

@@ -2,7 +2,7 @@
 {% import "macros.html" as ui %}
 
 {% block body %}
-<div class="share-heading">
+<div class="share-heading share-message">
   <h1>{{ preview.title }}</h1>
   <p>{{ preview.description }}</p>
 </div>
