@@ -22,6 +22,7 @@ pytest_plugins = [
     "tests.support.servers",
     "tests.support.users",
     "tests.support.outbox",
+    "tests.support.worker",
     "tests.support.games",
     "tests.support.tournaments",
     "tests.support.seasons",

@@ -1,80 +1,15 @@
-"""The production worker, as a process of its own, with Celery's broker on the test database."""
-
-import asyncio
-import os
-import sys
 from datetime import UTC, datetime
-from pathlib import Path
 
 import pytest
-from starlette.applications import Starlette
-from starlette.responses import Response
-from starlette.routing import Route
 
-from tests.support.servers import LOOPBACK_HOST, serve_asgi_app, wait_for_item
-
-COMMAND_PATH = Path(sys.executable).with_name("cochonnet")
-
-
-class PushGateway:
-    def __init__(self):
-        self.url = None
-        self.messages = asyncio.Queue()
-        self.may_respond = asyncio.Event()
-
-    async def receive_message(self, request):
-        self.messages.put_nowait(await request.json())
-        await self.may_respond.wait()
-        return Response(status_code=202)
+from tests.support.servers import wait_for_item
+from tests.support.worker import interrupt_broker, kill_process, wait_for_log
 
 
 @pytest.fixture(autouse=True)
 def past_clock(clock):
     """The worker process reads the real clock, so messages must be queued before the real time."""
     clock.move_to(datetime(2020, 1, 1, tzinfo=UTC))
-
-
-@pytest.fixture
-async def push_gateway():
-    gateway = PushGateway()
-    async with serve_asgi_app(
-        Starlette(routes=[Route("/", gateway.receive_message, methods=["POST"])])
-    ) as address:
-        gateway.url = f"http://{address}/"
-        yield gateway
-        gateway.may_respond.set()
-
-
-@pytest.fixture
-async def start_worker(settings, database, push_gateway, smtp_inbox, tmp_path):
-    environment = {
-        "PATH": os.environ["PATH"],
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "PUBLIC_URL": settings.public_url,
-        "PUSH_GATEWAY_URL": push_gateway.url,
-        "PUSH_GATEWAY_SECRET": "gateway-secret",
-        "MODERATOR_EMAIL": settings.moderator_email,
-        "SMTP_HOST": LOOPBACK_HOST,
-        "SMTP_PORT": str(smtp_inbox.port),
-        "SMTP_SECURITY": "none",
-        **{name: value for name, value in os.environ.items() if name.startswith("PG")},
-    }
-    processes = []
-
-    async def start():
-        processes.append(
-            await asyncio.create_subprocess_exec(COMMAND_PATH, "worker", env=environment, cwd=tmp_path)
-        )
-        return processes[-1]
-
-    yield start
-    await asyncio.gather(*(kill_process(process) for process in processes if process.returncode is None))
-
-
-async def kill_process(process):
-    process.kill()
-    await process.wait()
 
 
 async def test_worker_delivers_queued_mail(start_worker, queue_mail, smtp_inbox):
@@ -97,3 +32,15 @@ async def test_push_survives_a_worker_killed_while_sending_it(
     await start_worker()
 
     assert await wait_for_item(push_gateway.messages) == unacknowledged_message
+
+
+async def test_worker_resumes_after_a_database_outage(start_worker, database_url, queue_mail, smtp_inbox):
+    await queue_mail(subject="Before the outage")
+    worker = await start_worker()
+    await wait_for_item(smtp_inbox.messages)
+    with interrupt_broker(database_url):
+        await wait_for_log(worker, "Couldn't apply scheduled task")
+
+    await queue_mail(subject="After the outage")
+
+    assert (await wait_for_item(smtp_inbox.messages))["Subject"] == "After the outage"

@@ -11,7 +11,7 @@ from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from cochonnet.core.database import Database
 from cochonnet.core.error_handlers import EXCEPTION_HANDLERS
-from cochonnet.core.errors import ErrorResponse, InvalidRequestError, describe_errors
+from cochonnet.core.errors import ERROR_CONTENT, ErrorResponse, InvalidRequestError, describe_errors
 from cochonnet.core.middleware import BodyLimitMiddleware, RequestContextMiddleware
 from cochonnet.core.openapi import add_openapi_components
 from cochonnet.core.settings import Settings
@@ -35,7 +35,7 @@ def create_app(settings: Settings, identity_services: IdentityServices) -> FastA
         generate_unique_id_function=lambda route: route.name,
         responses={
             **describe_errors(InvalidRequestError),
-            "default": {"model": ErrorResponse, "description": "Any other refusal or failure"},
+            "default": {"content": ERROR_CONTENT, "description": "Any other refusal or failure"},
         },
     )
     app.state.settings = settings
@@ -44,7 +44,7 @@ def create_app(settings: Settings, identity_services: IdentityServices) -> FastA
     for router in ROUTERS:
         app.include_router(router)
     install_web_app(app, settings)
-    add_openapi_components(app, MESSAGE_SCHEMAS)
+    add_openapi_components(app, [(ErrorResponse, "serialization"), *MESSAGE_SCHEMAS])
     return app
 
 

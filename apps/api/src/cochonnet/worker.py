@@ -6,7 +6,7 @@ from threading import Thread
 
 import structlog
 from celery import Celery, signals
-from celery.beat import Scheduler, Service
+from celery.beat import ScheduleEntry, Scheduler, Service
 
 from cochonnet.core.database import replace_url_driver, run_with_database
 from cochonnet.core.settings import Settings
@@ -30,6 +30,17 @@ class DeliveryServices:
     push_sender: PushSender | None = None
     mail_sender: MailSender | None = None
     apple_client: AppleClient | None = None
+
+
+class ReconnectingScheduler(Scheduler):
+    """An in-memory scheduler that connects for each task.
+
+    The producer that Celery's scheduler caches stays unusable after an outage of the SQL broker.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, self.app.amqp.Producer(connection, auto_declare=False))
 
 
 def create_message_handlers(settings: Settings, services: DeliveryServices) -> MessageHandlers:
@@ -56,8 +67,7 @@ def run_worker(settings: Settings, services: DeliveryServices) -> None:
     for job in list_jobs(settings, handlers):
         _schedule_job(celery, job, settings)
 
-    # The base Scheduler keeps its state in memory instead of in a file.
-    scheduler = Service(celery, scheduler_cls=Scheduler)
+    scheduler = Service(celery, scheduler_cls=ReconnectingScheduler)
     scheduler_thread = Thread(target=scheduler.start, daemon=True)
     signals.worker_ready.connect(lambda **_: scheduler_thread.start(), weak=False)
     # A receiver of this signal stops Celery from replacing the logging configuration.
@@ -73,6 +83,7 @@ def _create_celery(settings: Settings) -> Celery:
         worker_pool="threads",
         worker_concurrency=THREAD_COUNT,
         worker_enable_remote_control=False,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         task_ignore_result=True,
         broker_connection_max_retries=None,
     )

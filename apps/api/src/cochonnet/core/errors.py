@@ -20,6 +20,10 @@ class ErrorResponse(Schema):
     field_errors: list[FieldError]
 
 
+# Explicit, because FastAPI would document a `model` under the route's own media type, such as image/jpeg.
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}}
+
+
 class ApiError(Exception):
     """A refusal. Subclasses set status_code, a stable code that clients translate, and a default message."""
 
@@ -100,7 +104,7 @@ def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str,
     get_status_code = attrgetter("status_code")
     return {
         status_code: {
-            "model": ErrorResponse,
+            "content": ERROR_CONTENT,
             "description": "\n\n".join(f"`{error.code}`: {error.message}" for error in errors),
         }
         for status_code, errors in groupby(sorted(error_classes, key=get_status_code), get_status_code)

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 
@@ -55,3 +57,14 @@ async def test_registration_returns_422_for_an_invalid_field(client, user, field
     response = await client.post("/devices", json=device, headers=user.headers)
 
     assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+
+
+async def test_registration_concurrent_with_sign_out_does_not_fail(client, user):
+    device = {"token": "token-1", "platform": "ios"}
+
+    _, response = await asyncio.gather(
+        client.delete("/auth/session", headers=user.headers),
+        client.post("/devices", json=device, headers=user.headers),
+    )
+
+    assert response.status_code in (204, 401)

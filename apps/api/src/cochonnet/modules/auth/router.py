@@ -14,7 +14,7 @@ from cochonnet.modules.auth.errors import (
     InvalidStateError,
 )
 from cochonnet.modules.auth.schemas import AppleSignInTarget, IssuedNonce, SignInRequest, SignInResponse
-from cochonnet.modules.users.dependencies import CurrentSession
+from cochonnet.modules.users.dependencies import CurrentSession, get_account_owner
 from cochonnet.modules.users.service import revoke_session
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -40,7 +40,12 @@ async def create_session(
     return await service.sign_in(session, request, services=services, settings=settings)
 
 
-@router.delete("/session", status_code=204, responses=describe_errors(UnauthorizedError))
+@router.delete(
+    "/session",
+    status_code=204,
+    dependencies=[Depends(get_account_owner)],
+    responses=describe_errors(UnauthorizedError, RateLimitedError),
+)
 async def delete_session(claims: CurrentSession, session: DbSession) -> None:
     """Revoke the session token and remove its push device."""
     await revoke_session(session, claims.session_id)

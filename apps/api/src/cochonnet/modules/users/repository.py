@@ -40,7 +40,7 @@ async def get_session_user(session: AsyncSession, session_id: UUID, *, lock: boo
     statement = select(User).join(UserSession).where(UserSession.id == session_id)
     if lock:
         # FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
-        statement = statement.with_for_update(of=User, key_share=True)
+        statement = statement.with_for_update(of=[User, UserSession], key_share=True)
     return await session.scalar(statement)
 
 
