@@ -1,7 +1,8 @@
 import { hashKey, type QueryClient } from "@tanstack/react-query";
 
 import { areCellsCovered } from "@/utilities/map/geohash";
-import type { MapContent } from "@/utilities/map/mapItems";
+import { type Bounds, isWithinBounds } from "@/utilities/map/bounds";
+import { listPositions, type MapContent } from "@/utilities/map/mapItems";
 
 import { AREA_QUERY_KEY, type AreaRequest } from "./mapItems";
 
@@ -21,7 +22,7 @@ function listAreaQueries(queryClient: QueryClient) {
 }
 
 /** Most recently loaded first. */
-export function listLoadedAreas(queryClient: QueryClient): LoadedArea[] {
+function listLoadedAreas(queryClient: QueryClient): LoadedArea[] {
   return listAreaQueries(queryClient)
     .filter(({ state }) => state.data !== undefined)
     .map(({ queryKey, state }) => ({
@@ -51,4 +52,11 @@ function canAnswer({ request: loaded, content }: LoadedArea, request: AreaReques
 /** Returns the request of a loaded area that contains the answer to `request`, or else `request` itself. */
 export function findCoveringRequest(queryClient: QueryClient, request: AreaRequest): AreaRequest {
   return listLoadedAreas(queryClient).find((area) => canAnswer(area, request))?.request ?? request;
+}
+
+/** The most recent content that has something within `bounds`, whatever filters it was loaded with. */
+export function findLastContentWithin(queryClient: QueryClient, bounds: Bounds): MapContent | undefined {
+  return listLoadedAreas(queryClient).find(({ content }) =>
+    listPositions(content).some((position) => isWithinBounds(position, bounds))
+  )?.content;
 }

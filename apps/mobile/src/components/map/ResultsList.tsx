@@ -22,11 +22,21 @@ function renderCard({ item }: { item: MapItem }) {
 
 /** Lists what is in view, soonest first, or the items of the selected pitch. */
 export function ResultsList({ model: { results, selection }, List }: ResultsListProps) {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["map", "common"]);
   const styles = useStyles();
   const { items, clusters } =
     selection.items.length > 1 ? { items: selection.items, clusters: [] } : results.visibleContent;
   const clusteredCount = countItems({ items: [], clusters });
+
+  function renderNotice() {
+    if (results.status === "error" && items.length + clusteredCount > 0) {
+      const action = { label: t("common:actions.retry"), onPress: results.retry };
+      return <Notice icon="alert-circle" tone="danger" message={t("results.errorTitle")} action={action} />;
+    }
+    if (clusteredCount === 0) return null;
+    const title = t("results.zoomTitle", { count: clusteredCount });
+    return <Notice icon="search" title={title} message={t("results.zoomMessage")} />;
+  }
 
   return (
     <List
@@ -37,15 +47,7 @@ export function ResultsList({ model: { results, selection }, List }: ResultsList
       initialNumToRender={8}
       windowSize={5}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        clusteredCount > 0 ? (
-          <Notice
-            icon="search"
-            title={t("results.zoomTitle", { count: clusteredCount })}
-            message={t("results.zoomMessage")}
-          />
-        ) : null
-      }
+      ListHeaderComponent={renderNotice()}
       ListEmptyComponent={clusteredCount > 0 ? null : <ResultsEmptyState results={results} />}
     />
   );

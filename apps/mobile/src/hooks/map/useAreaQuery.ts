@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { findCoveringRequest, listLoadedAreas, removeOldestAreas } from "@/api/loadedAreas";
+import { findCoveringRequest, removeOldestAreas } from "@/api/loadedAreas";
 import { type AreaRequest, createNearbyRequest, getAreaOptions } from "@/api/mapItems";
 import { useLiveUpdates } from "@/hooks/live/useLiveUpdates";
 import { useBlockList } from "@/hooks/moderation/useBlockList";
@@ -33,12 +33,7 @@ export function useAreaQuery(viewport: Viewport | null, criteria: ItemCriteria):
   }
 
   const request = createRequest();
-  const query = useQuery({
-    ...getAreaOptions(api, request),
-    enabled: viewport !== null,
-    // The last pins stay on the map while the next ones load, and while offline.
-    placeholderData: (previousContent) => previousContent ?? listLoadedAreas(queryClient)[0]?.content
-  });
+  const query = useQuery({ ...getAreaOptions(api, request), enabled: viewport !== null });
 
   useLiveUpdates({ cells: request.cells });
   useEffect(() => removeOldestAreas(queryClient), [queryClient, query.dataUpdatedAt]);

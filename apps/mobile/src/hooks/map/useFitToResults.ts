@@ -6,7 +6,7 @@ import { useApi } from "@/providers/ServicesProvider";
 import { createItemCriteria } from "@/utilities/filters/itemCriteria";
 import { countItems, EMPTY_CONTENT, listPositions, type MapContent } from "@/utilities/map/mapItems";
 import { selectNearestPositions } from "@/utilities/map/nearestPositions";
-import { type MapCamera, ZOOM } from "@/utilities/map/viewport";
+import { isSameCamera, type MapCamera, ZOOM } from "@/utilities/map/viewport";
 
 import { useActiveFilters } from "./useActiveFilters";
 import type { MapResults } from "./useMapResults";
@@ -39,7 +39,7 @@ export function useFitToResults({ viewport, fitPositions }: ViewportController, 
   const fitToNearest = useEffectEvent(
     (content: MapContent, searchedCamera: MapCamera, searchedKey: string | null) => {
       // The user has moved the map or changed the filter during the search.
-      if (viewport?.camera !== searchedCamera || fitKey !== searchedKey) return;
+      if (!viewport || !isSameCamera(viewport.camera, searchedCamera) || fitKey !== searchedKey) return;
       const positions = selectNearestPositions(listPositions(content), searchedCamera.center);
       fitPositions(positions, content.clusters.length > 0 ? ZOOM.region : ZOOM.town);
     }

@@ -1,6 +1,7 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import { findLastContentWithin } from "@/api/loadedAreas";
 import { useHiddenGameIds } from "@/hooks/moderation/useHiddenGameIds";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
@@ -25,12 +26,13 @@ export interface MapResults {
 }
 
 function getStatus(query: UseQueryResult, isOnline: boolean): MapResults["status"] {
-  if (query.data !== undefined && !query.isPlaceholderData) return "ready";
+  if (query.data !== undefined) return "ready";
   if (!isOnline) return "offline";
   return query.isError && !query.isFetching ? "error" : "loading";
 }
 
 export function useMapResults(viewport: Viewport | null): MapResults {
+  const queryClient = useQueryClient();
   const filters = useActiveFilters();
   const distanceLimit = useDistanceLimit();
   const hiddenGameIds = useHiddenGameIds();
@@ -43,15 +45,17 @@ export function useMapResults(viewport: Viewport | null): MapResults {
   const roleQuery = useRoleQuery(filters.role);
   const query = hasRole ? roleQuery : areaQuery;
 
+  const bounds = useMemo(() => viewport && calculateBounds(viewport), [viewport]);
+  // The last pins stay on the map while the next ones load, and while offline.
+  const content = query.data ?? (bounds && !hasRole ? findLastContentWithin(queryClient, bounds) : undefined);
   const loadedContent = useMemo(
-    () => filterContent(query.data ?? EMPTY_CONTENT, { criteria, distanceLimit, hiddenGameIds, now }),
-    [query.data, criteria, distanceLimit, hiddenGameIds, now]
+    () => filterContent(content ?? EMPTY_CONTENT, { criteria, distanceLimit, hiddenGameIds, now }),
+    [content, criteria, distanceLimit, hiddenGameIds, now]
   );
-  const visibleContent = useMemo(() => {
-    if (!viewport) return EMPTY_CONTENT;
-    const bounds = calculateBounds(viewport);
-    return filterByPosition(loadedContent, (position) => isWithinBounds(position, bounds));
-  }, [loadedContent, viewport]);
+  const visibleContent = useMemo(
+    () => filterByPosition(loadedContent, (position) => bounds !== null && isWithinBounds(position, bounds)),
+    [bounds, loadedContent]
+  );
 
   return {
     status: viewport ? getStatus(query, isOnline) : "loading",

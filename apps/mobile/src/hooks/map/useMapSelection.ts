@@ -4,8 +4,7 @@ import { BackHandler, Platform } from "react-native";
 
 import { getItemKey, type MapContent, type MapItem } from "@/utilities/map/mapItems";
 import { isSinglePitch, type MarkerGroup } from "@/utilities/map/markerGroups";
-import { offsetCenter, ZOOM } from "@/utilities/map/viewport";
-import { projectCoordinates } from "@/utilities/map/mercator";
+import { measureOffset, offsetCenter, ZOOM } from "@/utilities/map/viewport";
 
 import type { ViewportController } from "./useMapViewport";
 
@@ -52,8 +51,7 @@ export function useMapSelection(controller: ViewportController, visibleContent: 
     }
 
     setSelectedKeys(new Set(group.items.map(getItemKey)));
-    const offsetY =
-      projectCoordinates(group.coordinates, camera.zoom).y - projectCoordinates(camera.center, camera.zoom).y;
+    const offsetY = measureOffset(camera, group.coordinates).y;
     const coveredHeight = offsetY - (UNCOVERED_HEIGHT_RATIO - 0.5) * size.height;
     if (coveredHeight > 0)
       moveCamera({ ...camera, center: offsetCenter(camera, { x: 0, y: coveredHeight }) });

@@ -6,6 +6,7 @@ import type { MapHandle } from "@/services/map/types";
 import { useMapStore } from "@/stores/mapStore";
 import { useIsWideLayout } from "@/theme";
 import type { Coordinates } from "@/utilities/geo/coordinates";
+import { wrapLongitude } from "@/utilities/map/mercator";
 import { fitCamera, type MapCamera, type Viewport, ZOOM } from "@/utilities/map/viewport";
 
 import { useOpeningCamera } from "./useOpeningCamera";
@@ -45,6 +46,10 @@ export function useMapViewport(): ViewportController {
     mapRef.current?.moveCamera(nextCamera);
   }
 
+  function handleCameraSettle({ center, zoom }: MapCamera): void {
+    setCamera({ center: { lat: center.lat, lng: wrapLongitude(center.lng) }, zoom });
+  }
+
   function fitPositions(positions: Coordinates[], maxZoom: number = ZOOM.district): void {
     const insets = {
       top: topControlsHeight + PIN_MARGIN,
@@ -60,5 +65,5 @@ export function useMapViewport(): ViewportController {
   }
 
   const viewport = useMemo(() => camera && { camera, size }, [camera, size]);
-  return { viewport, mapRef, handleLayout, handleCameraSettle: setCamera, moveCamera, fitPositions };
+  return { viewport, mapRef, handleLayout, handleCameraSettle, moveCamera, fitPositions };
 }

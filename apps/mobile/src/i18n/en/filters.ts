@@ -3,7 +3,7 @@ export const filters = {
   buttonWithCount: "Filters, {{count}} active",
   reset: "Reset",
   showResults_one: "Show {{count}} result",
-  showResults_other: "Show {{count}} results",
+  showResults_other: "Show {{count, number}} results",
   noResults: "No results here",
   counting: "Show results",
   kind: { title: "Show", all: "Both", games: "Games", tournaments: "Tournaments" },

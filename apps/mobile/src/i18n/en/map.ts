@@ -15,9 +15,9 @@ export const map = {
   },
   count: {
     games_one: "{{count}} game",
-    games_other: "{{count}} games",
+    games_other: "{{count, number}} games",
     tournaments_one: "{{count}} tournament",
-    tournaments_other: "{{count}} tournaments"
+    tournaments_other: "{{count, number}} tournaments"
   },
   results: {
     label: "Results",
@@ -27,7 +27,7 @@ export const map = {
     samePitch: "At this pitch",
     within: "Within {{distance}} of {{origin}}",
     zoomTitle_one: "{{count}} is grouped on the map",
-    zoomTitle_other: "{{count}} are grouped on the map",
+    zoomTitle_other: "{{count, number}} are grouped on the map",
     zoomMessage: "Zoom in or search for a town to list them.",
     emptyTitle: "No games here yet",
     emptyMessage: "Post the first one and players nearby will see it.",

@@ -5,7 +5,7 @@ export const filters: typeof english = {
   buttonWithCount: "Filtres, actifs : {{count}}",
   reset: "Effacer",
   showResults_one: "Voir {{count}} résultat",
-  showResults_other: "Voir {{count}} résultats",
+  showResults_other: "Voir {{count, number}} résultats",
   noResults: "Aucun résultat ici",
   counting: "Voir les résultats",
   kind: { title: "Afficher", all: "Tout", games: "Parties", tournaments: "Concours" },

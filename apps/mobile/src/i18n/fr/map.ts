@@ -20,9 +20,9 @@ export const map: typeof english = {
   },
   count: {
     games_one: "{{count}} partie",
-    games_other: "{{count}} parties",
+    games_other: "{{count, number}} parties",
     tournaments_one: "{{count}} concours",
-    tournaments_other: "{{count}} concours"
+    tournaments_other: "{{count, number}} concours"
   },
   results: {
     label: "Résultats",
@@ -32,7 +32,7 @@ export const map: typeof english = {
     samePitch: "Sur ce terrain",
     within: "À moins de {{distance}} de {{origin}}",
     zoomTitle_one: "{{count}} résultat est groupé sur la carte",
-    zoomTitle_other: "{{count}} résultats sont groupés sur la carte",
+    zoomTitle_other: "{{count, number}} résultats sont groupés sur la carte",
     zoomMessage: "Zoomez ou cherchez une ville pour les afficher.",
     emptyTitle: "Pas encore de partie ici",
     emptyMessage: "Proposez la première : les joueurs du coin la verront.",

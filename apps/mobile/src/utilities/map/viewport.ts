@@ -36,6 +36,19 @@ export function offsetCenter({ center, zoom }: MapCamera, offset: Point): Coordi
   return unprojectPoint({ x: x + offset.x, y: y + offset.y }, zoom);
 }
 
+/** Returns the pixels from the camera's center to `position`. */
+export function measureOffset({ center, zoom }: MapCamera, { lat, lng }: Coordinates): Point {
+  const origin = projectCoordinates(center, zoom);
+  const target = projectCoordinates({ lat, lng: wrapLongitude(lng, center.lng) }, zoom);
+  return { x: target.x - origin.x, y: target.y - origin.y };
+}
+
+/** Tolerates the rounding of a map that reports back the camera it was given. */
+export function isSameCamera(first: MapCamera, second: MapCamera): boolean {
+  const { x, y } = measureOffset(first, second.center);
+  return Math.hypot(x, y) < 2 && Math.abs(first.zoom - second.zoom) < 0.01;
+}
+
 export function calculateBounds({ camera, size }: Viewport): Bounds {
   const south = offsetCenter(camera, { x: 0, y: size.height / 2 }).lat;
   const north = offsetCenter(camera, { x: 0, y: -size.height / 2 }).lat;
