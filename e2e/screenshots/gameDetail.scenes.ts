@@ -99,7 +99,7 @@ export const gameDetailScenes: Scene[] = [
       await page.getByText(messages.games.join.seat.long).waitFor();
       await disconnectApi(page);
       await pressButton(page, messages.games.join.seat.long);
-      await page.getByText(messages.common.offline.actionDisabled).waitFor();
+      await page.getByTestId("detail-content").getByText(messages.common.offline.actionDisabled).waitFor();
     }
   },
   {

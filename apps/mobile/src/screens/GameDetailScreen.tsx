@@ -9,6 +9,7 @@ import { DetailQueryState } from "@/components/details/DetailQueryState";
 import { EndedNotice } from "@/components/details/EndedNotice";
 import { ItemOptionsSheet } from "@/components/details/ItemOptionsSheet";
 import { PitchMap } from "@/components/details/PitchMap";
+import { EndedGamePin } from "@/components/games/EndedGamePin";
 import { GameActions } from "@/components/games/GameActions";
 import { PlayersCard } from "@/components/games/PlayersCard";
 import { SeatsBadge } from "@/components/games/SeatsBadge";
@@ -26,8 +27,7 @@ function GameContent({ game }: { game: GameDetail }) {
   const item = convertGame(game);
   const endedStatus = getEndedStatus(game, useNow());
   const hasEnded = endedStatus !== null;
-  const availableSeats = hasEnded ? 0 : game.freeSeats;
-  const pin = <GamePin freeSeats={availableSeats} isSelected />;
+  const pin = hasEnded ? <EndedGamePin /> : <GamePin freeSeats={game.freeSeats} isSelected />;
   return (
     <>
       <DetailLayout
@@ -41,7 +41,7 @@ function GameContent({ game }: { game: GameDetail }) {
           )
         }}
         sideMap={
-          <PitchMap item={item} contentKey={String(availableSeats)}>
+          <PitchMap item={item} contentKey={endedStatus ?? String(game.freeSeats)}>
             {pin}
           </PitchMap>
         }
@@ -58,7 +58,7 @@ function GameContent({ game }: { game: GameDetail }) {
           {item.isOwn && <Badge label={t("state.organizing")} tone="strong" />}
         </DetailHeading>
         {endedStatus && <EndedNotice item={item} status={endedStatus} />}
-        <DetailFacts item={item} />
+        <DetailFacts item={item} address={game.address || item.location} />
         <PlayersCard game={game} hasEnded={hasEnded} />
         {game.notes ? (
           <Section title={t("notes")}>

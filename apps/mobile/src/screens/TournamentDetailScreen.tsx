@@ -81,7 +81,7 @@ function TournamentContent({ tournament }: { tournament: TournamentDetail }) {
           />
         )}
         <TournamentTiles tournament={tournament} />
-        <DetailFacts item={item}>
+        <DetailFacts item={item} address={item.location}>
           {organizerPhone ? <PhoneRow e164Number={organizerPhone} /> : null}
           {tournament.licenceRequired && <ListRow icon="id-card-outline" title={t("licenceRequired")} />}
           {followerCount > 0 && (

@@ -12,8 +12,13 @@ import { joinFacts } from "@/utilities/format/joinFacts";
 import { formatDistance } from "@/utilities/format/numbers";
 import { calculateDistanceKm } from "@/utilities/geo/coordinates";
 
+interface DetailFactsProps extends PropsWithChildren {
+  item: DetailItem;
+  address: string;
+}
+
 /** When and where, followed by the rows in `children`. */
-export function DetailFacts({ item, children }: PropsWithChildren<{ item: DetailItem }>) {
+export function DetailFacts({ item, address, children }: DetailFactsProps) {
   const { t } = useTranslation("games");
   const styles = useStyles();
   const now = useNow();
@@ -34,7 +39,7 @@ export function DetailFacts({ item, children }: PropsWithChildren<{ item: Detail
           formatTimeZoneHint(item)
         )}
       />
-      <ListRow icon="location-outline" title={item.location} subtitle={distance} />
+      <ListRow icon="location-outline" title={address} subtitle={distance} />
       {children}
     </View>
   );

@@ -7,7 +7,7 @@ import { createStyles, layout, spacing, useIsWideLayout } from "@/theme";
 
 import { DetailTopBar, TOP_BAR_HEIGHT } from "./DetailTopBar";
 
-const HERO_HEIGHTS = { map: 188, poster: 284 };
+const HERO_HEIGHTS = { map: 176, poster: 272 };
 
 export interface Hero {
   type: keyof typeof HERO_HEIGHTS;

@@ -25,7 +25,9 @@ export function SeatGrid({ game, hasEnded, onPlayerPress, freeSeatAction }: Seat
   const styles = useStyles();
   const userId = useSessionUser()?.id;
   const seats = listSeats({ players: game.players, freeSeats: hasEnded ? 0 : game.freeSeats });
-  const [initialKeys] = useState(() => new Set(seats.map(({ key }) => key)));
+  const [initialPlayers] = useState(game.players);
+  // A tile that mounts after the first render is a seat that was just taken.
+  const isNew = game.players !== initialPlayers;
 
   function renderSeat(seat: Seat) {
     if (seat.type === "free") {
@@ -43,10 +45,14 @@ export function SeatGrid({ game, hasEnded, onPlayerPress, freeSeatAction }: Seat
     }
     const { key, player } = seat;
     const name = player.displayName;
-    const isNew = !initialKeys.has(key);
     if (seat.type === "guest") {
       return (
-        <SeatTile key={key} name={t("players.guest")} caption={t("players.guestOf", { name })} isNew={isNew}>
+        <SeatTile
+          key={key}
+          name={t("players.guest")}
+          caption={t("players.guestOf", { name: name.split(" ")[0] })}
+          isNew={isNew}
+        >
           <View style={[styles.picture, styles.guest]}>
             <Icon name="person" color="accentText" />
           </View>

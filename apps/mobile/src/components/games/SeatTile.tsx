@@ -66,7 +66,7 @@ const useStyles = createStyles(() => ({
   tile: {
     alignItems: "center",
     width: getTextScale() > MAX_FOUR_COLUMN_TEXT_SCALE ? "50%" : "25%",
-    paddingHorizontal: 1
+    paddingHorizontal: 2
   },
   picture: { marginBottom: spacing.xs },
   text: { alignSelf: "stretch" }

@@ -19,8 +19,8 @@ export const games = {
   },
   ended: {
     cancelledTitle: "This game was cancelled",
-    pastTitle: "This game has started",
-    pastMessage: "It can no longer be joined."
+    pastTitle: "The start time has passed",
+    pastMessage: "This game can no longer be joined."
   },
   findAnother: "Find another game",
   notes: "Notes",

@@ -24,8 +24,8 @@ export const tournaments = {
   },
   ended: {
     cancelledTitle: "This tournament was cancelled",
-    pastTitle: "This tournament has started",
-    pastMessage: "It can no longer be followed."
+    pastTitle: "The start time has passed",
+    pastMessage: "This tournament can no longer be followed."
   },
   cancel: {
     action: "Cancel",

@@ -21,8 +21,8 @@ export const games: typeof english = {
   },
   ended: {
     cancelledTitle: "Cette partie est annulée",
-    pastTitle: "Cette partie a commencé",
-    pastMessage: "Il n’est plus possible de la rejoindre."
+    pastTitle: "L’heure de début est passée",
+    pastMessage: "Il n’est plus possible de rejoindre cette partie."
   },
   findAnother: "Trouver une autre partie",
   notes: "Notes",

@@ -26,8 +26,8 @@ export const tournaments: typeof english = {
   },
   ended: {
     cancelledTitle: "Ce concours est annulé",
-    pastTitle: "Ce concours a commencé",
-    pastMessage: "Il n’est plus possible de le suivre."
+    pastTitle: "L’heure de début est passée",
+    pastMessage: "Il n’est plus possible de suivre ce concours."
   },
   cancel: {
     action: "Annuler",
