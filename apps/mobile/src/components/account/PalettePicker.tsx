@@ -17,7 +17,7 @@ export function PalettePicker() {
         <Touchable
           key={paletteId}
           role="radio"
-          aria-label={t(`appearance.palettes.${paletteId}`)}
+          aria-label={t(`appearance.palettes.palette${paletteId}`)}
           aria-checked={paletteId === selectedId}
           onPress={() => updateSettings({ palette: paletteId })}
           style={[styles.swatch, { backgroundColor: palettes[paletteId][scheme].accent }]}

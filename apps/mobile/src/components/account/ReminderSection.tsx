@@ -13,7 +13,7 @@ export function ReminderSection() {
         label={t("reminder.title")}
         options={REMINDER_LEAD_MINUTES.map((minutes) => ({
           value: minutes,
-          label: t(`reminder.leadTimes.${minutes}`)
+          label: t(`reminder.leadTimes.minutes${minutes}`)
         }))}
         value={selectedMinutes}
         onChange={(reminderLeadMin) => updateSettings({ reminderLeadMin })}

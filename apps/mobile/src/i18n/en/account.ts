@@ -17,11 +17,17 @@ export const account = {
     theme: "Theme",
     themes: { light: "Light", dark: "Dark", system: "System" },
     palette: "Colour",
-    palettes: { 1: "Lime", 2: "Azure", 3: "Lavender", 4: "Terracotta", 5: "Rose" }
+    palettes: {
+      palette1: "Lime",
+      palette2: "Azure",
+      palette3: "Lavender",
+      palette4: "Terracotta",
+      palette5: "Rose"
+    }
   },
   reminder: {
     title: "Remind me before a game",
-    leadTimes: { 15: "15 min", 60: "1 hour", 180: "3 hours" },
+    leadTimes: { minutes15: "15 min", minutes60: "1 hour", minutes180: "3 hours" },
     webNote: "Reminders ring in the phone app, which has its own setting."
   },
   sound: { title: "Sound", effects: "Effects", music: "Music", off: "Off", level: "{{percent}}%" },

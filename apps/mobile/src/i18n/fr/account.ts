@@ -19,11 +19,17 @@ export const account: typeof english = {
     theme: "Thème",
     themes: { light: "Clair", dark: "Sombre", system: "Système" },
     palette: "Couleur",
-    palettes: { 1: "Citron vert", 2: "Azur", 3: "Lavande", 4: "Terre cuite", 5: "Rose" }
+    palettes: {
+      palette1: "Citron vert",
+      palette2: "Azur",
+      palette3: "Lavande",
+      palette4: "Terre cuite",
+      palette5: "Rose"
+    }
   },
   reminder: {
     title: "Rappel avant une partie",
-    leadTimes: { 15: "15 min", 60: "1 heure", 180: "3 heures" },
+    leadTimes: { minutes15: "15 min", minutes60: "1 heure", minutes180: "3 heures" },
     webNote: "Les rappels sonnent dans l’application mobile, qui a son propre réglage."
   },
   sound: { title: "Son", effects: "Effets", music: "Musique", off: "Coupé", level: "{{percent}} %" },

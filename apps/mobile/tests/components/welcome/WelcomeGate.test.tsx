@@ -1,0 +1,75 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { useSettingsStore } from "@/stores/settingsStore";
+
+import { renderApp } from "../../support/renderApp";
+
+const FIRST_CARD_TITLE = "Find a game, wherever you are";
+
+async function renderFirstLaunch({ url = "/", isLocationGranted = true } = {}) {
+  const location = {
+    requestPermission: jest.fn(async () => isLocationGranted),
+    getPosition: async () => null
+  };
+  await renderApp({ url, settings: { hasSeenWelcome: false }, services: { location } });
+  return location;
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+describe("Welcome", () => {
+  it("opens on the first card", async () => {
+    await renderFirstLaunch();
+
+    expect(await screen.findByText(FIRST_CARD_TITLE)).toBeOnTheScreen();
+  });
+
+  it("asks for consent after the third card, and names the partners", async () => {
+    await renderFirstLaunch();
+
+    await pressButton("Next");
+    await pressButton("Next");
+    await pressButton("Next");
+
+    expect(screen.getByText(/Our partners: Régie du Midi, Platane Media/)).toBeOnTheScreen();
+    expect(useSettingsStore.getState().adConsent).toBe("unknown");
+  });
+
+  it.each([
+    ["Accept", "granted"],
+    ["Decline", "declined"]
+  ])("stores %s as %s", async (buttonName, expected) => {
+    await renderFirstLaunch();
+    await pressButton("Skip");
+
+    await pressButton(buttonName);
+
+    expect(useSettingsStore.getState().adConsent).toBe(expected);
+  });
+
+  it.each([
+    ["Use my location", true, 1],
+    ["Use my location", false, 1],
+    ["Not now", false, 0]
+  ])("leads to the map after %s with permission=%s", async (buttonName, isLocationGranted, promptCount) => {
+    const location = await renderFirstLaunch({ isLocationGranted });
+    await pressButton("Skip");
+    await pressButton("Decline");
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
+    expect(location.requestPermission).toHaveBeenCalledTimes(promptCount);
+  });
+
+  it("stays out of the way of a launch from a link", async () => {
+    await renderFirstLaunch({ url: "/privacy" });
+
+    await pressButton("Back");
+
+    expect(await screen.findByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
+    expect(useSettingsStore.getState().hasSeenWelcome).toBe(false);
+  });
+});

@@ -1,0 +1,28 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { renderApp } from "../support/renderApp";
+
+function CrashingButtons(): never {
+  throw new Error("Render failed");
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+it("NotFoundScreen leads to the map", async () => {
+  await renderApp({ url: "/no/such/page" });
+
+  await pressButton("Back to the map");
+
+  expect(await screen.findByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
+});
+
+it("ErrorBoundary leads from a crashed screen to the map", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  await renderApp({ url: "/sign-in", services: { SignInButtons: CrashingButtons } });
+
+  await pressButton("Back to the map");
+
+  expect(await screen.findByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
+});
