@@ -56,7 +56,7 @@ def upgrade() -> None:
         "place_keys",
         ["key"],
         postgresql_include=["population", "place_id", "kind"],
-        postgresql_where=sa.text("population >= 50000"),
+        postgresql_where=sa.text("population >= 15000 AND (kind <> 'alias' OR population >= 200000)"),
     )
     op.create_index(
         "ix_place_keys_local",

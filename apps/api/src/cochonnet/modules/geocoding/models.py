@@ -6,7 +6,7 @@ from cochonnet.core.models import Base
 # Queries repeat these predicates as literal SQL, so that prepared statements can use the partial indexes.
 IS_TOWN = text("places.kind = 'town'")
 IS_PITCH = text("places.kind = 'pitch'")
-IS_MAJOR_KEY = text("population >= 50000")
+IS_MAJOR_KEY = text("population >= 15000 AND (kind <> 'alias' OR population >= 200000)")
 IS_LOCAL_KEY = text("kind <> 'alias'")
 
 

@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     Double,
+    Integer,
     Row,
     Select,
     Subquery,
@@ -13,6 +14,7 @@ from sqlalchemy import (
     bindparam,
     column,
     func,
+    literal_column,
     select,
     true,
     union_all,
@@ -30,7 +32,9 @@ from cochonnet.modules.search.ranking import POPULATION_FLOOR, Candidate
 _LAST_CHARACTER = "\U0010ffff"
 # Appended to a key, it sorts before every longer key.
 _FIRST_CHARACTER = " "
-_BRANCH_LIMIT = 20
+# Literal limits let PostgreSQL reuse one plan, instead of planning each search.
+_BRANCH_LIMIT = literal_column("20", Integer)
+_VARIANT_LIMIT = literal_column("8", Integer)
 
 
 def _select_keys(prefix: ColumnElement[str], range_end: ColumnElement[str] | str) -> Select[*tuple[Any, ...]]:
@@ -87,7 +91,7 @@ def _build_typo_statement() -> Select[*tuple[Any, ...]]:
     keys = (
         _select_keys(variants.c.variant, bindparam("range_end", type_=Text))
         .order_by(PlaceKey.key, PlaceKey.population.desc())
-        .limit(8)
+        .limit(_VARIANT_LIMIT)
         .lateral()
     )
     all_keys = select(keys).select_from(variants.join(keys, true()))

@@ -52,7 +52,7 @@ def _identify_location(match: Match) -> Hashable:
 
 def _identify_label(match: Match) -> Hashable:
     place = match.place
-    return place.name, match.address or format_address(place), place.region, place.country_code
+    return match.address or (place.name, format_address(place)), place.region, place.country_code
 
 
 def _build_result(match: Match, language: str) -> GeocodeResult:
