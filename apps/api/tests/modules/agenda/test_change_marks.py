@@ -96,3 +96,15 @@ async def test_joining_again_clears_the_removal(games, organizer, user, list_mar
     await games.join(game_id, user)
 
     assert await list_marks(user) == [("joined", [])]
+
+
+async def test_tournament_cancellation_is_marked_until_seen(client, tournaments, organizer, user, list_marks):
+    tournament_id = await tournaments.create(organizer, followers=[user])
+    await tournaments.cancel(tournament_id, organizer)
+    marks_before = await list_marks(user)
+
+    seen = {"items": [{"kind": "tournament", "id": tournament_id}]}
+    await client.post("/me/agenda/seen", json=seen, headers=user.headers)
+
+    assert marks_before == [("following", ["cancelled"])]
+    assert await list_marks(user) == [("following", [])]

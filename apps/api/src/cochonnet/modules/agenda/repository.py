@@ -1,3 +1,5 @@
+"""The agenda's statements, built once because composing them costs more than running them."""
+
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
@@ -5,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     Row,
-    Subquery,
+    Select,
     Text,
     any_,
     bindparam,
@@ -26,49 +28,12 @@ from cochonnet.modules.games.detail_repository import GAME_DETAILS
 from cochonnet.modules.games.models import Game, Participant
 from cochonnet.modules.tournaments.models import Tournament, TournamentFollower
 
-_game_details_statement = select(
-    GAME_DETAILS.c.id,
-    func.coalesce(GAME_DETAILS.c.role, AgendaRole.REMOVED.value),
-    serialize_row(GAME_DETAILS),
-).where(GAME_DETAILS.c.id == any_(bindparam("game_ids", type_=ARRAY(Text))))
 
-
-async def list_entries(
-    session: AsyncSession, user_id: UUID, *, is_past: bool, now: datetime, after: SortKey | None, limit: int
-) -> Sequence[Row[str, str, datetime]]:
-    """Return `(kind, id, start_at)` rows: upcoming ones soonest first, or past ones newest first."""
-    entries = _select_entries(user_id, is_past=is_past)
-    start_at, item_id = entries.c.start_at, entries.c.id
-    statement = select(entries.c.kind, item_id, start_at).limit(limit)
-    if is_past:
-        statement = statement.where(start_at <= now).order_by(start_at.desc(), item_id.desc())
-    else:
-        statement = statement.where(start_at > now).order_by(start_at, item_id)
-    if after:
-        key = tuple_(start_at, item_id)
-        statement = statement.where(key < after if is_past else key > after)
-    return (await session.execute(statement)).all()
-
-
-async def list_serialized_games(
-    session: AsyncSession, game_ids: list[str], *, viewer_id: UUID, now: datetime
-) -> Sequence[Row[str, str, str]]:
-    """Return `(id, AgendaRole, JSON of GameDetail)` rows."""
-    parameters = {"game_ids": game_ids, "viewer_id": viewer_id, "now": now}
-    return (await session.execute(_game_details_statement, parameters)).all()
-
-
-async def list_unseen_changes(session: AsyncSession, user_id: UUID) -> dict[tuple[str, str], list[str]]:
-    """Return the ChangeKind values of each `(kind, id)` that has any."""
-    statement = (
-        select(ChangeMark.item_kind, ChangeMark.item_id, func.array_agg(ChangeMark.change))
-        .where(ChangeMark.user_id == user_id)
-        .group_by(ChangeMark.item_kind, ChangeMark.item_id)
+def _select_entries(*, is_past: bool) -> Select[str, str, datetime]:
+    user_id, now = (
+        bindparam("user_id", type_=Participant.user_id.type),
+        bindparam("now", type_=Game.start_at.type),
     )
-    return {(kind, item_id): sorted(changes) for kind, item_id, changes in await session.execute(statement)}
-
-
-def _select_entries(user_id: UUID, *, is_past: bool) -> Subquery:
     participations = select(Participant.game_id).where(Participant.user_id == user_id)
     removals = select(ChangeMark.item_id).where(
         ChangeMark.user_id == user_id, ChangeMark.item_kind == "game", ChangeMark.change == ChangeKind.REMOVED
@@ -79,7 +44,7 @@ def _select_entries(user_id: UUID, *, is_past: bool) -> Subquery:
         select(Tournament.id).where(Tournament.announcer_id == user_id),
         select(TournamentFollower.tournament_id).where(TournamentFollower.user_id == user_id),
     )
-    return union_all(
+    entries = union_all(
         select(literal("game").label("kind"), Game.id, Game.start_at).where(
             Game.id.in_(game_ids), ~Game.is_hidden
         ),
@@ -87,3 +52,48 @@ def _select_entries(user_id: UUID, *, is_past: bool) -> Subquery:
             Tournament.id.in_(tournament_ids), ~Tournament.is_hidden
         ),
     ).subquery()
+
+    start_at, item_id = entries.c.start_at, entries.c.id
+    key = tuple_(start_at, item_id)
+    after_key = tuple_(bindparam("after_start_at", type_=start_at.type), bindparam("after_id", type_=Text))
+    page = select(entries.c.kind, item_id, start_at).limit(bindparam("limit"))
+    if is_past:
+        return page.where(start_at <= now, key < after_key).order_by(start_at.desc(), item_id.desc())
+    return page.where(start_at > now, key > after_key).order_by(start_at, item_id)
+
+
+_past_entries = _select_entries(is_past=True)
+_upcoming_entries = _select_entries(is_past=False)
+_game_details = select(
+    GAME_DETAILS.c.id,
+    func.coalesce(GAME_DETAILS.c.role, AgendaRole.REMOVED.value),
+    serialize_row(GAME_DETAILS),
+).where(GAME_DETAILS.c.id == any_(bindparam("game_ids", type_=ARRAY(Text))))
+_unseen_changes = (
+    select(ChangeMark.item_kind, ChangeMark.item_id, func.array_agg(ChangeMark.change))
+    .where(ChangeMark.user_id == bindparam("user_id"))
+    .group_by(ChangeMark.item_kind, ChangeMark.item_id)
+)
+
+
+async def list_entries(
+    session: AsyncSession, user_id: UUID, *, is_past: bool, now: datetime, after: SortKey, limit: int
+) -> Sequence[Row[str, str, datetime]]:
+    """Return `(kind, id, start_at)` rows: upcoming ones soonest first, or past ones newest first."""
+    parameters = {"user_id": user_id, "now": now, "limit": limit, **after.to_parameters()}
+    return (await session.execute(_past_entries if is_past else _upcoming_entries, parameters)).all()
+
+
+async def list_serialized_games(
+    session: AsyncSession, game_ids: list[str], *, viewer_id: UUID, now: datetime
+) -> Sequence[Row[str, str, str]]:
+    """Return `(id, AgendaRole, JSON of GameDetail)` rows."""
+    return (
+        await session.execute(_game_details, {"game_ids": game_ids, "viewer_id": viewer_id, "now": now})
+    ).all()
+
+
+async def list_unseen_changes(session: AsyncSession, user_id: UUID) -> dict[tuple[str, str], list[str]]:
+    """Return the ChangeKind values of each `(kind, id)` that has any."""
+    rows = await session.execute(_unseen_changes, {"user_id": user_id})
+    return {(kind, item_id): sorted(changes) for kind, item_id, changes in rows}

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.core.clock import get_current_time
-from cochonnet.core.cursor import SortKey, decode_cursor, encode_cursor
+from cochonnet.core.cursor import MAX_SORT_KEY, MIN_SORT_KEY, SortKey, decode_cursor, encode_cursor
 from cochonnet.core.sql_json import join_json_array
 from cochonnet.modules.agenda import repository
 from cochonnet.modules.agenda.schemas import AgendaQuery, SeenItem
@@ -24,7 +24,8 @@ async def serialize_agenda(session: AsyncSession, user_id: UUID, query: AgendaQu
     """Return the JSON of an Agenda, assembled from already serialized details."""
     now = get_current_time()
     page_size = PAST_PAGE_SIZE if query.past else UPCOMING_PAGE_SIZE
-    after = decode_cursor(query.cursor) if query.cursor else None
+    first_key = MAX_SORT_KEY if query.past else MIN_SORT_KEY
+    after = decode_cursor(query.cursor) if query.cursor else first_key
     entries = await repository.list_entries(
         session, user_id, is_past=query.past, now=now, after=after, limit=page_size + 1
     )
@@ -49,17 +50,20 @@ async def _load_details(
     session: AsyncSession, keys: Sequence[ItemKey], *, viewer_id: UUID, now: datetime
 ) -> dict[ItemKey, tuple[str, str]]:
     """Return the viewer's role and the detail's JSON for each key."""
-    game_ids = [item_id for kind, item_id in keys if kind == "game"]
-    tournament_ids = [item_id for kind, item_id in keys if kind == "tournament"]
-    games = await repository.list_serialized_games(session, game_ids, viewer_id=viewer_id, now=now)
-    tournaments = await list_tournament_details(
-        session, tournament_ids=tournament_ids, viewer_id=viewer_id, now=now
-    )
-    return {("game", game_id): (role, detail) for game_id, role, detail in games} | {
-        ("tournament", tournament.id): (tournament.role, tournament.model_dump_json(by_alias=True))
-        for tournament in tournaments
-        if tournament.role
-    }
+    details: dict[ItemKey, tuple[str, str]] = {}
+    if game_ids := [item_id for kind, item_id in keys if kind == "game"]:
+        games = await repository.list_serialized_games(session, game_ids, viewer_id=viewer_id, now=now)
+        details |= {("game", game_id): (role, detail) for game_id, role, detail in games}
+    if tournament_ids := [item_id for kind, item_id in keys if kind == "tournament"]:
+        tournaments = await list_tournament_details(
+            session, tournament_ids=tournament_ids, viewer_id=viewer_id, now=now
+        )
+        details |= {
+            ("tournament", tournament.id): (tournament.role, tournament.model_dump_json(by_alias=True))
+            for tournament in tournaments
+            if tournament.role
+        }
+    return details
 
 
 def _serialize_item(kind: str, role: str, detail: str, changes: list[str] | None) -> str:

@@ -1,11 +1,20 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, tuple_
+from sqlalchemy import bindparam, delete, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.modules.change_marks.models import ChangeKind, ChangeMark
+
+_delete_statement = (
+    delete(ChangeMark)
+    .where(
+        ChangeMark.user_id == bindparam("user_id"),
+        tuple_(ChangeMark.item_kind, ChangeMark.item_id).in_(bindparam("items", expanding=True)),
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 async def add_change_marks(
@@ -29,5 +38,4 @@ async def delete_change_marks(
     session: AsyncSession, *, user_id: UUID, items: Collection[tuple[str, str]]
 ) -> None:
     """Delete the user's marks on `items`, which are `(item_kind, item_id)` pairs."""
-    is_listed = tuple_(ChangeMark.item_kind, ChangeMark.item_id).in_(items)
-    await session.execute(delete(ChangeMark).where(ChangeMark.user_id == user_id, is_listed))
+    await session.execute(_delete_statement, {"user_id": user_id, "items": list(items)})

@@ -20,7 +20,7 @@ GUEST_ERRORS = (
 )
 REMOVAL_ERRORS = (errors.GameCancelledError, errors.NotOrganizerError, errors.OrganizerCannotLeaveError)
 
-router = APIRouter(prefix="/{game_id}")
+router = APIRouter(prefix="/games/{game_id}")
 
 
 @router.post("/join", responses=describe_errors(*JOIN_ERRORS, errors.GameFullError))

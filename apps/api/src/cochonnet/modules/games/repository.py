@@ -7,11 +7,21 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from cochonnet.modules.games.models import IS_LISTED, Game, Participant
+
+# selectinload reads the participants in a second statement. A join would read them from the snapshot taken
+# before waiting for the lock, and miss the previous holder's changes.
+_locked_games = (
+    select(Game).order_by(Game.id).with_for_update(key_share=True).options(selectinload(Game.participants))
+)
+_locked_game = _locked_games.where(Game.id == bindparam("game_id"), ~Game.is_hidden)
+_locked_user_games = _locked_games.where(
+    Game.id.in_(select(Participant.game_id).where(Participant.user_id == bindparam("user_id")))
+)
 
 
 async def add_games(session: AsyncSession, games: Sequence[Game]) -> None:
@@ -26,18 +36,17 @@ async def find_game_id(session: AsyncSession, *, organizer_id: UUID, idempotency
 
 
 async def lock_game(session: AsyncSession, game_id: str) -> Game | None:
-    return next(iter(await _lock_games(session, Game.id == game_id, ~Game.is_hidden)), None)
+    return (await session.scalars(_locked_game, {"game_id": game_id})).one_or_none()
 
 
 async def lock_user_games(session: AsyncSession, user_id: UUID) -> Sequence[Game]:
-    """Lock the games that the user organizes, plays or waits in, past ones included."""
-    return await _lock_games(session, Game.id.in_(_select_user_game_ids(user_id)))
+    """Lock the games that the user organizes, plays or waits in, past and hidden ones included."""
+    return (await session.scalars(_locked_user_games, {"user_id": user_id})).all()
 
 
 async def lock_upcoming_user_games(session: AsyncSession, user_id: UUID, *, now: datetime) -> Sequence[Game]:
-    return await _lock_games(
-        session, Game.id.in_(_select_user_game_ids(user_id)), Game.start_at > now, ~Game.is_cancelled
-    )
+    statement = _locked_user_games.where(Game.start_at > now, ~Game.is_cancelled)
+    return (await session.scalars(statement, {"user_id": user_id})).all()
 
 
 async def archive_games(session: AsyncSession, *, started_before: datetime) -> None:
@@ -49,20 +58,3 @@ async def archive_games(session: AsyncSession, *, started_before: datetime) -> N
     )
     statement = update(Game).where(Game.id.in_(started_ids)).values(is_archived=True)
     await session.execute(statement, execution_options={"synchronize_session": False})
-
-
-def _select_user_game_ids(user_id: UUID) -> Select[str]:
-    return select(Participant.game_id).where(Participant.user_id == user_id)
-
-
-async def _lock_games(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Game]:
-    # selectinload reads the participants in a second statement. A join would read them from the snapshot
-    # taken before waiting for the lock, and miss the previous holder's changes.
-    statement = (
-        select(Game)
-        .where(*conditions)
-        .order_by(Game.id)
-        .with_for_update(key_share=True)
-        .options(selectinload(Game.participants))
-    )
-    return (await session.scalars(statement)).all()

@@ -21,10 +21,10 @@ from cochonnet.modules.games.schemas import (
 from cochonnet.modules.map_query.dependencies import AppClusterCache, provide_cluster_cache
 from cochonnet.modules.users.dependencies import WRITE_ERRORS, CurrentUser, OptionalUser, OptionalUserId
 
-router = APIRouter(prefix="/games", tags=["games"], lifespan=provide_cluster_cache)
+router = APIRouter(tags=["games"], lifespan=provide_cluster_cache)
 
 
-@router.get("", response_model=GameMapResult, responses=describe_errors(UnauthorizedError))
+@router.get("/games", response_model=GameMapResult, responses=describe_errors(UnauthorizedError))
 async def list_games(
     query: Annotated[GameMapQuery, Query()],
     viewer_id: OptionalUserId,
@@ -36,7 +36,7 @@ async def list_games(
     return Response(body, media_type="application/json")
 
 
-@router.post("", status_code=201, responses=describe_errors(*WRITE_ERRORS))
+@router.post("/games", status_code=201, responses=describe_errors(*WRITE_ERRORS))
 async def create_game(
     draft: GameCreate, user: CurrentUser, session: DbSession, idempotency_key: IdempotencyKey = None
 ) -> GameDetail:
@@ -45,12 +45,14 @@ async def create_game(
     return await service.get_game_detail(session, game_id, viewer_id=user.id)
 
 
-@router.get("/{game_id}", responses=describe_errors(UnauthorizedError, GameNotFoundError))
+@router.get("/games/{game_id}", responses=describe_errors(UnauthorizedError, GameNotFoundError))
 async def get_game(game_id: ItemId, viewer: OptionalUser, session: DbSession) -> GameDetail:
     return await service.get_game_detail(session, game_id, viewer_id=viewer.id if viewer else None)
 
 
-@router.patch("/{game_id}", responses=describe_errors(*CHANGE_ERRORS, NotOrganizerError, GameCancelledError))
+@router.patch(
+    "/games/{game_id}", responses=describe_errors(*CHANGE_ERRORS, NotOrganizerError, GameCancelledError)
+)
 async def update_game(
     game_id: ItemId, update: GameUpdate, user: CurrentUser, session: DbSession
 ) -> GameDetail:
@@ -58,7 +60,7 @@ async def update_game(
     return await service.get_game_detail(session, game_id, viewer_id=user.id)
 
 
-@router.post("/{game_id}/cancel", responses=describe_errors(*CHANGE_ERRORS, NotOrganizerError))
+@router.post("/games/{game_id}/cancel", responses=describe_errors(*CHANGE_ERRORS, NotOrganizerError))
 async def cancel_game(
     game_id: ItemId, user: CurrentUser, session: DbSession, cancellation: GameCancellation | None = None
 ) -> GameDetail:

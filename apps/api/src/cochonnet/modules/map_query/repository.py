@@ -30,7 +30,7 @@ async def list_pins_after(
     after: SortKey,
     limit: int,
 ) -> SerializedPins:
-    parameters = {"cells": cells, "limit": limit, "after_start_at": after.start_at, "after_id": after.id}
+    parameters = {"cells": cells, "limit": limit, **after.to_parameters()}
     result = await connection.execute(source.page_statement, {**filters, **parameters})
     return SerializedPins(*result.one())
 

@@ -7,8 +7,9 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from cochonnet.core.clock import get_current_time
-from cochonnet.core.cursor import EPOCH, SortKey, decode_cursor, encode_cursor
+from cochonnet.core.cursor import MIN_SORT_KEY, SortKey, decode_cursor, encode_cursor
 from cochonnet.core.play_format import PlayFormat
+from cochonnet.core.schemas import MIN_TIMESTAMP
 from cochonnet.core.sql_json import join_json_array
 from cochonnet.modules.map_query import repository
 from cochonnet.modules.map_query.cells import choose_cluster_lengths, parse_cells
@@ -34,7 +35,7 @@ async def query_map(
     # Without the current time, so that equivalent requests share cached clusters.
     requested_filters = {
         **source_filters,
-        "begin_at": query.begin_at if query.begin_at and query.begin_at > now else EPOCH,
+        "begin_at": query.begin_at if query.begin_at and query.begin_at > now else MIN_TIMESTAMP,
         "end_at": query.end_at,
         "formats": tuple(sorted(set(query.formats or PlayFormat))),
     }
@@ -62,7 +63,7 @@ async def query_map(
 async def _query_page(
     connection: AsyncConnection, source: MapSource, *, cells: list[str], filters: Filters, cursor: str | None
 ) -> str:
-    after = decode_cursor(cursor) if cursor else SortKey(EPOCH, "")
+    after = decode_cursor(cursor) if cursor else MIN_SORT_KEY
     pins = await repository.list_pins_after(
         connection, source, cells=cells, filters=filters, after=after, limit=MAX_PIN_COUNT + 1
     )
