@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { en } from "../../apps/mobile/src/i18n/en";
+import { readData, type Schemas, type TestUser } from "../support/api";
 import { createStartAt, type Coordinates } from "../support/items";
 
 export interface UploadedFile {
@@ -68,4 +69,9 @@ export function createSeasonFile(): UploadedFile {
     "31/06/2030;14h;Coupe des mariniers;Triplette;Mixte;12"
   ];
   return { name: "saison.csv", mimeType: "text/csv", buffer: Buffer.from(rows.join("\r\n"), "latin1") };
+}
+
+export async function listAgendaGames({ client }: TestUser): Promise<Schemas["GameDetail"][]> {
+  const { items } = await readData(client.GET("/me/agenda"));
+  return items.flatMap((item) => ("game" in item ? [item.game] : []));
 }

@@ -37,7 +37,6 @@ export function KnownPitchChips({ pitches, pin, onSelect }: KnownPitchChipsProps
           icon="location"
           label={pitch.name}
           isSelected={pitch.lat === pin.lat && pitch.lng === pin.lng}
-          isFloating
           onPress={() => onSelect(pitch)}
         />
       ))}

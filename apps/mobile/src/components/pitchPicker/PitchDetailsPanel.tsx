@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import { getErrorMessage } from "@/api/getErrorMessage";
-import { Button, FieldError, PinnedFooter, Text, TextField } from "@/components/ui";
+import { Button, FieldError, PinnedFooter, TextField } from "@/components/ui";
 import type { PitchDraftController } from "@/hooks/pitchPicker/usePitchDraft";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { createStyles, layout, spacing } from "@/theme";
@@ -46,9 +46,6 @@ export function PitchDetailsPanel({ controller, isNameRequired, onConfirm }: Pit
         style={styles.panel}
         contentContainerStyle={styles.fields}
       >
-        <Text variant="secondary" color="textMuted">
-          {t("pitch.moveHint")}
-        </Text>
         <TextField
           label={t(isNameRequired ? "pitch.name" : "pitch.optionalName")}
           placeholder={t("pitch.namePlaceholder")}
@@ -77,5 +74,5 @@ export function PitchDetailsPanel({ controller, isNameRequired, onConfirm }: Pit
 
 const useStyles = createStyles(() => ({
   panel: { flexGrow: 0, flexShrink: 1 },
-  fields: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingVertical: spacing.md }
+  fields: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingBottom: spacing.md }
 }));

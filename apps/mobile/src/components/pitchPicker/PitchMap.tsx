@@ -1,11 +1,12 @@
 import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { MapCanvas } from "@/components/map/MapCanvas";
+import { Text } from "@/components/ui";
 import { useKnownPitches } from "@/hooks/pitchPicker/useKnownPitches";
 import type { PitchDraftController } from "@/hooks/pitchPicker/usePitchDraft";
-import { createStyles } from "@/theme";
+import { createStyles, layout, radius, useIsWideLayout } from "@/theme";
 import type { Coordinates } from "@/utilities/geo/coordinates";
 import { ZOOM } from "@/utilities/map/viewport";
 
@@ -17,6 +18,7 @@ import { PitchMapControls } from "./PitchMapControls";
 export function PitchMap({ controller }: { controller: PitchDraftController }) {
   const { t } = useTranslation("forms");
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const { mapRef, draft, pitch, updateDraft, moveCamera, selectPlace } = controller;
   const [initialCamera] = useState(draft.camera);
   const knownPitches = useKnownPitches(draft.camera);
@@ -37,21 +39,27 @@ export function PitchMap({ controller }: { controller: PitchDraftController }) {
   }
 
   return (
-    <View style={styles.frame}>
-      <MapCanvas
-        ref={mapRef}
-        initialCamera={initialCamera}
-        markers={knownPitches.map(createKnownPitchMarker)}
-        failureHint={t("pitch.mapFailureHint")}
-        onCameraSettle={(camera) => updateDraft({ camera })}
-        onMarkerPress={selectMarker}
-        onPress={movePinTo}
-      />
-      <CenterPin />
-      <View pointerEvents="box-none" style={styles.overlay}>
+    <View style={styles.container}>
+      <View style={[styles.map, isWide && styles.insetMap]}>
+        <MapCanvas
+          ref={mapRef}
+          initialCamera={initialCamera}
+          markers={knownPitches.map(createKnownPitchMarker)}
+          failureHint={t("pitch.mapFailureHint")}
+          onCameraSettle={(camera) => updateDraft({ camera })}
+          onMarkerPress={selectMarker}
+          onPress={movePinTo}
+        />
+        <CenterPin />
         <PitchMapControls center={pitch} onSelectPlace={selectPlace} onMoveCamera={moveCamera} />
-        {knownPitches.length > 0 && (
+      </View>
+      <View style={styles.suggestions}>
+        {knownPitches.length > 0 ? (
           <KnownPitchChips pitches={knownPitches} pin={pitch} onSelect={selectPlace} />
+        ) : (
+          <Text variant="secondary" color="textMuted" isCentered style={styles.hint}>
+            {t("pitch.moveHint")}
+          </Text>
         )}
       </View>
     </View>
@@ -59,6 +67,10 @@ export function PitchMap({ controller }: { controller: PitchDraftController }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { flex: 1, overflow: "hidden", backgroundColor: colors.surfaceSecondary },
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: "space-between" }
+  container: { flex: 1, overflow: "hidden" },
+  map: { flex: 1, overflow: "hidden", backgroundColor: colors.surfaceSecondary },
+  insetMap: { marginHorizontal: layout.gutter, borderRadius: radius.lg },
+  // The hint and the chips take the same height, so that the map does not resize during a pan.
+  suggestions: { justifyContent: "center", minHeight: 68 },
+  hint: { paddingHorizontal: layout.gutter }
 }));

@@ -63,7 +63,13 @@ export function PitchMapControls({ center, onSelectPlace, onMoveCamera }: PitchM
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  controls: { gap: spacing.sm, paddingHorizontal: layout.gutter, paddingTop: spacing.md },
+  controls: {
+    position: "absolute",
+    top: spacing.md,
+    left: layout.gutter,
+    right: layout.gutter,
+    gap: spacing.sm
+  },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   searchBox: {
     ...floatingShadow,

@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { createKnownPitchesQuery } from "@/api/pitches";
 import type { PlaceResult } from "@/api/placeSearch";
 import { useApi } from "@/providers/ServicesProvider";
-import { sortByDistance } from "@/utilities/forms/pitchDraft";
+import { calculateDistanceKm } from "@/utilities/geo/coordinates";
 import { isWithinBounds } from "@/utilities/map/bounds";
 import { listCells } from "@/utilities/map/geohash";
 import { calculateBounds, type MapCamera } from "@/utilities/map/viewport";
@@ -22,5 +22,8 @@ export function useKnownPitches(camera: MapCamera): PlaceResult[] {
     placeholderData: keepPreviousData
   });
   const visiblePitches = cells.length > 0 ? data.filter((pitch) => isWithinBounds(pitch, bounds)) : [];
-  return sortByDistance(visiblePitches, camera.center).slice(0, MAX_PITCH_COUNT);
+  const getDistanceKm = (pitch: PlaceResult) => calculateDistanceKm(camera.center, pitch);
+  return visiblePitches
+    .sort((first, second) => getDistanceKm(first) - getDistanceKm(second))
+    .slice(0, MAX_PITCH_COUNT);
 }

@@ -62,7 +62,7 @@ export const seasonImport = {
     extra_cells: "This row has more cells than there are column titles."
   },
   invalidValues: {
-    date: "“{{value}}” is not a date that exists.",
+    date: "“{{value}}” is not a valid date.",
     time: "“{{value}}” is not a time. Write it like 14:30.",
     name: "“{{value}}” contains characters that cannot be shown.",
     format: "“{{value}}” is not singles, doubles, triples, mêlée or other.",

@@ -65,7 +65,7 @@ export const seasonImport: typeof english = {
     extra_cells: "Cette ligne a plus de cases qu’il n’y a de titres de colonnes."
   },
   invalidValues: {
-    date: "«\u00a0{{value}}\u00a0» n’est pas une date qui existe.",
+    date: "«\u00a0{{value}}\u00a0» n’est pas une date valide.",
     time: "«\u00a0{{value}}\u00a0» n’est pas une heure. Écrivez par exemple 14h30.",
     name: "«\u00a0{{value}}\u00a0» contient des caractères impossibles à afficher.",
     format: "«\u00a0{{value}}\u00a0» n’est pas tête-à-tête, doublette, triplette, mêlée ou autre.",

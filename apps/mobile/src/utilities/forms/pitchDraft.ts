@@ -1,6 +1,7 @@
 import type { Schemas } from "@/api/client";
 import type { PlaceResult } from "@/api/placeSearch";
 import { calculateDistanceKm, type Coordinates } from "@/utilities/geo/coordinates";
+import { findNearest } from "@/utilities/geo/findNearest";
 import { wrapLongitude } from "@/utilities/map/mercator";
 import { ZOOM, type MapCamera } from "@/utilities/map/viewport";
 
@@ -49,12 +50,6 @@ export function choosePlace(draft: PitchDraft, result: PlaceResult): PitchDraft 
   return { camera, place: { ...place, pitchName }, typedName: null, typedAddress: null };
 }
 
-export function sortByDistance<Point extends Coordinates>(points: Point[], origin: Coordinates): Point[] {
-  return [...points].sort(
-    (first, second) => calculateDistanceKm(origin, first) - calculateDistanceKm(origin, second)
-  );
-}
-
 export function getPin({ camera: { center }, place }: PitchDraft): Coordinates {
   const isSnapped = place !== null && calculateDistanceKm(center, place) < SNAP_DISTANCE_KM;
   return isSnapped ? { lat: place.lat, lng: place.lng } : { lat: center.lat, lng: wrapLongitude(center.lng) };
@@ -65,7 +60,7 @@ export function resolvePitch(draft: PitchDraft, area: Schemas["ReverseGeocodeRes
   const pin = getPin(draft);
   const place =
     draft.place && calculateDistanceKm(pin, draft.place) < SAME_PLACE_DISTANCE_KM ? draft.place : null;
-  const town = sortByDistance(area?.towns ?? [], pin)[0];
+  const town = findNearest(pin, area?.towns ?? []);
   const region = town ?? area;
   return {
     ...pin,

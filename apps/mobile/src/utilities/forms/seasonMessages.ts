@@ -21,7 +21,7 @@ export function describeSeasonRefusal(error: ApiError): FieldMessage[] {
   return [{ name: "file", message: t(`seasonImport:fileErrors.${error.code}`, { columns }) }];
 }
 
-/** "Date: “31/06/2027” is not a date that exists." */
+/** "Date: “31/06/2027” is not a valid date." */
 export function describeRowProblem({ column, code, value }: Schemas["SeasonProblem"]): string {
   if (column === null) return t("seasonImport:problems.extra_cells");
   const message =
