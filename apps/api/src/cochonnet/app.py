@@ -57,15 +57,16 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
 
 def list_middleware(settings: Settings) -> list[Middleware]:
     """List the middleware from outermost to innermost."""
+    cors_middleware = Middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After", "X-Request-Id", "Content-Disposition"],
+    )
     return [
         Middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies),
-        Middleware(
-            CORSMiddleware,
-            allow_origins=settings.cors_origins,
-            allow_methods=["*"],
-            allow_headers=["*"],
-            expose_headers=["Retry-After", "X-Request-Id", "Content-Disposition"],
-        ),
+        *([cors_middleware] if settings.cors_origins else []),
         Middleware(RequestContextMiddleware),
         Middleware(BodyLimitMiddleware),
         # Level 1 keeps most of the size gain for a fraction of the default level's CPU time.

@@ -25,19 +25,22 @@ class RateLimitCounter(Base):
     request_count: Mapped[int]
 
 
+COUNT_REQUEST = (
+    insert(RateLimitCounter)
+    .values(request_count=1)
+    .on_conflict_do_update(
+        index_elements=["key", "window_start"], set_={"request_count": RateLimitCounter.request_count + 1}
+    )
+    .returning(RateLimitCounter.request_count)
+)
+
+
 async def enforce_rate_limit(database: Database, *, key: str, limit: int) -> None:
     """Count one request for key, outside the request's transaction so that refused requests count too."""
     now = get_current_time()
-    statement = (
-        insert(RateLimitCounter)
-        .values(key=key, window_start=now.replace(second=0, microsecond=0), request_count=1)
-        .on_conflict_do_update(
-            index_elements=["key", "window_start"], set_={"request_count": RateLimitCounter.request_count + 1}
-        )
-        .returning(RateLimitCounter.request_count)
-    )
+    window = {"key": key, "window_start": now.replace(second=0, microsecond=0)}
     async with database.autocommit_engine.connect() as connection:
-        request_count = (await connection.execute(statement)).scalar_one()
+        request_count = (await connection.execute(COUNT_REQUEST, window)).scalar_one()
     if request_count > limit:
         raise RateLimitedError(limit=limit, retry_after_seconds=WINDOW_SECONDS - now.second)
 

@@ -1,11 +1,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, select
+from sqlalchemy import Select, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.modules.users.models import User, UserBlock
+
+SELECT_BLOCK_BETWEEN = select(
+    exists().where(
+        or_(
+            (UserBlock.blocker_id == bindparam("user_id")) & (UserBlock.blocked_id == bindparam("other_id")),
+            (UserBlock.blocker_id == bindparam("other_id")) & (UserBlock.blocked_id == bindparam("user_id")),
+        )
+    )
+)
 
 
 def select_blocked_user_ids(blocker_id: UUID) -> Select[UUID]:
@@ -16,6 +25,11 @@ def select_blocked_user_ids(blocker_id: UUID) -> Select[UUID]:
 async def has_block(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> bool:
     condition = exists().where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
     return bool(await session.scalar(select(condition)))
+
+
+async def has_block_between(session: AsyncSession, user_id: UUID, other_id: UUID) -> bool:
+    """Return whether either user has blocked the other."""
+    return bool(await session.scalar(SELECT_BLOCK_BETWEEN, {"user_id": user_id, "other_id": other_id}))
 
 
 async def list_blocked_users(session: AsyncSession, blocker_id: UUID) -> Sequence[User]:

@@ -1,11 +1,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from cochonnet.modules.users.models import Provider, User, UserSession
+
+# Built once, because they run on every authenticated request.
+SELECT_SESSION_EXISTS = select(exists().where(UserSession.id == bindparam("session_id")))
+SELECT_SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
+# FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
+LOCK_SESSION_USER = SELECT_SESSION_USER.with_for_update(of=[User, UserSession], key_share=True)
 
 
 async def get_user(session: AsyncSession, user_id: UUID) -> User | None:
@@ -37,15 +43,12 @@ async def delete_user(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def get_session_user(session: AsyncSession, session_id: UUID, *, lock: bool) -> User | None:
-    statement = select(User).join(UserSession).where(UserSession.id == session_id)
-    if lock:
-        # FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
-        statement = statement.with_for_update(of=[User, UserSession], key_share=True)
-    return await session.scalar(statement)
+    statement = LOCK_SESSION_USER if lock else SELECT_SESSION_USER
+    return await session.scalar(statement, {"session_id": session_id})
 
 
 async def has_session(connection: AsyncConnection, session_id: UUID) -> bool:
-    return bool(await connection.scalar(select(exists().where(UserSession.id == session_id))))
+    return bool(await connection.scalar(SELECT_SESSION_EXISTS, {"session_id": session_id}))
 
 
 async def add_session(session: AsyncSession, *, user_id: UUID, expires_at: datetime) -> UserSession:
