@@ -27,6 +27,7 @@ FILES = {
     "title and blank rows": encode_csv(
         [["sep=;"], ["Saison, été"], [], HEADER, [""] * 6, build_row(), [" "]]
     ),
+    "trailing empty rows": encode_csv([*TABLE, *[[""] * 6] * 10_000]),
     "repeated header": encode_csv([*TABLE, HEADER]),
     "reversed columns": encode_csv([row[::-1] for row in TABLE]),
     "english titles": encode_csv(
@@ -58,6 +59,7 @@ REFUSED_FILES = {
     "two seasons": (encode_workbook(TABLE, TABLE), (422, "season_several_sheets")),
     "repeated column": (encode_csv([[*HEADER, "Date"], build_row()]), (422, "season_columns_repeated")),
     "501 rows": (encode_csv([HEADER, *[build_row()] * 501]), (422, "season_too_many_rows")),
+    "5,000 lines": (encode_csv([HEADER, *[[]] * 5000, build_row()]), (422, "season_too_many_rows")),
     "over 1 MB": (b" " * (1024 * 1024 + 1), (413, "season_file_too_large")),
     "compressed bomb": (build_compressed_bomb(), (413, "season_file_too_large")),
 }

@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Text, any_, delete, literal, select, union, update
+from sqlalchemy import Select, delete, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,9 +15,7 @@ def select_for_update() -> Select[Tournament]:
 
 
 async def lock_tournaments(session: AsyncSession, tournament_ids: Collection[str]) -> Sequence[Tournament]:
-    # One array parameter, because a seed file can exceed the driver's parameter count.
-    id_array = literal(list(tournament_ids), ARRAY(Text))
-    return (await session.scalars(select_for_update().where(Tournament.id == any_(id_array)))).all()
+    return (await session.scalars(select_for_update().where(Tournament.id.in_(tournament_ids)))).all()
 
 
 async def lock_user_tournaments(session: AsyncSession, user_id: UUID) -> Sequence[Tournament]:

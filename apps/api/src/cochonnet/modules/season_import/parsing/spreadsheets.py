@@ -15,6 +15,7 @@ from cochonnet.modules.season_import.errors import (
     SeasonFileTooLargeError,
     SeasonFileUnreadableError,
     SeasonImportError,
+    SeasonTooManyRowsError,
 )
 
 Grid = list[list[str]]
@@ -46,7 +47,10 @@ def read_csv(content: bytes) -> list[Grid]:
     encoding = chardet.detect(content, max_bytes=MAX_FILE_BYTES, include_encodings=ENCODINGS)["encoding"]
     if encoding is None:
         raise SeasonFileUnreadableError
-    text = content.decode(encoding)
+    # Spreadsheets export their formatted but empty rows as lines of delimiters.
+    text = content.decode(encoding).rstrip(f"{DELIMITERS} \r\n")
+    if max(text.count("\n"), text.count("\r")) >= MAX_SHEET_ROWS:
+        raise SeasonTooManyRowsError
     readers = (
         csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
         for delimiter in DELIMITERS
