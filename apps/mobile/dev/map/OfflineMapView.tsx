@@ -14,7 +14,16 @@ import { drawStreetTile } from "./streetTiles";
 
 /** MapLibre's tiles are 512 px wide and Google's 256 px, so its zoom levels are one lower. */
 const ZOOM_OFFSET = 1;
-const CAPTION_STYLE = { position: "absolute", left: 10, bottom: 4, font: "10px sans-serif" } as const;
+const CAPTION_STYLE = {
+  position: "absolute",
+  left: 10,
+  bottom: 4,
+  zIndex: 3,
+  padding: "1px 4px",
+  borderRadius: 4,
+  pointerEvents: "none",
+  font: "10px sans-serif"
+} as const;
 
 setWorkerUrl(`${MAP_DATA_PATH}/worker.js`);
 addProtocol("streets", drawStreetTile);
@@ -30,6 +39,7 @@ function convertCamera({ center, zoom }: MapCamera): MapCamera {
 
 export function OfflineMapView({ ref, ...props }: MapViewProps): ReactElement {
   const { colorScheme, circle, markers, bottomOverdraw = 0, isStatic = false } = props;
+  const { label, land } = MAP_COLORS[colorScheme];
   const containerRef = useRef<HTMLDivElement>(null);
   const [initialCamera, setInitialCamera] = useState(props.initialCamera);
   const [map, setMap] = useState<Map>();
@@ -77,7 +87,7 @@ export function OfflineMapView({ ref, ...props }: MapViewProps): ReactElement {
       onLongPress={(offset) => map && props.onLongPress?.(offsetCenter(readCamera(map), offset))}
     >
       <div ref={containerRef} style={{ height: `calc(100% + ${bottomOverdraw}px)` }} />
-      <span style={{ ...CAPTION_STYLE, color: MAP_COLORS[colorScheme].label }}>
+      <span style={{ ...CAPTION_STYLE, color: label, background: land }}>
         {isStatic ? "Development map" : "Development map · © GeoNames"}
       </span>
       {map &&

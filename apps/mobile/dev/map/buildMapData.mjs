@@ -8,7 +8,8 @@ const require = createRequire(import.meta.url);
 const OUTPUT_DIRECTORY = new URL("../public/generated/map/", import.meta.url);
 const MIN_POPULATION = 40_000;
 const MIN_POPULATION_IN_FRANCE = 2_000;
-const RIVER_SMOOTHING_PASSES = 2;
+/** Each pass doubles a river's size, so only those where the sample data is dense get several. */
+const RIVER_SMOOTHING_PASSES = { france: 4, elsewhere: 1 };
 
 function writeGeoJson(name, geoJson) {
   const roundNumber = (_key, value) => (typeof value === "number" ? Number(value.toFixed(4)) : value);
@@ -41,6 +42,11 @@ function smoothLine(line, passCount) {
   return smoothLine([line[0], ...cuts, line.at(-1)], passCount - 1);
 }
 
+function smoothRiver(river) {
+  const isInFrance = river.some(([lng, lat]) => lng > -5 && lng < 8 && lat > 42 && lat < 51);
+  return smoothLine(river, isInFrance ? RIVER_SMOOTHING_PASSES.france : RIVER_SMOOTHING_PASSES.elsewhere);
+}
+
 function buildPolygons(topology, name) {
   const polygons = listParts(feature(topology, topology.objects[name]));
   return { type: "MultiPolygon", coordinates: polygons.map((rings) => rings.map(unwrapRing)) };
@@ -69,7 +75,7 @@ writeGeoJson("lakes", buildPolygons(waters, "lakes"));
 writeGeoJson("borders", borders);
 writeGeoJson("rivers", {
   type: "MultiLineString",
-  coordinates: rivers.map((river) => smoothLine(river, RIVER_SMOOTHING_PASSES))
+  coordinates: rivers.map(smoothRiver)
 });
 writeGeoJson("towns", buildTowns());
 copyFileSync(

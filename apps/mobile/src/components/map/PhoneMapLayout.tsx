@@ -13,7 +13,7 @@ import { ResultsMap } from "./ResultsMap";
 import { ResultsSheet } from "./ResultsSheet";
 import { SHEET_CORNER_RADIUS, SHEET_HANDLE_HEIGHT, sheetSurfaceProps } from "./SheetSurface";
 
-const COLLAPSED_HEIGHT = { min: 170, max: 212, windowRatio: 0.26 };
+const COLLAPSED_HEIGHT = { min: 170, max: 222, windowRatio: 0.27 };
 
 /** The map ends where the collapsed sheet starts, so every listed item is really in view. */
 export function PhoneMapLayout({ model }: { model: MapScreenModel }) {
@@ -27,7 +27,7 @@ export function PhoneMapLayout({ model }: { model: MapScreenModel }) {
   const [searchBarHeight, setSearchBarHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(collapsedHeight);
   const { selection, dialogs } = model;
-  const summaryItem = selection.items.length === 1 ? selection.items[0] : undefined;
+  const { summaryItem } = selection;
 
   return (
     <View style={[styles.screen, { paddingBottom: collapsedHeight }]}>

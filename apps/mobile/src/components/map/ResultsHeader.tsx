@@ -23,10 +23,7 @@ export function ResultsHeader({ model: { results, selection }, trailing }: Resul
   const { colors } = useTheme();
   const filters = useActiveFilters();
   const origin = useDistanceOrigin();
-  const isPitchList = selection.items.length > 1;
-  const counts = formatCounts(
-    isPitchList ? { items: selection.items, clusters: [] } : results.visibleContent
-  );
+  const counts = formatCounts(selection.pitchContent ?? results.visibleContent);
 
   function getEmptyTitle(): string {
     if (results.status !== "ready") return t(`results.${results.status}Title`);
@@ -35,7 +32,7 @@ export function ResultsHeader({ model: { results, selection }, trailing }: Resul
   }
 
   function getSubtitle(): string | null {
-    if (isPitchList) return t("results.samePitch");
+    if (selection.pitchContent) return t("results.samePitch");
     if (!origin || !filters.maxDistanceKm) return null;
     return t("results.within", { distance: formatDistance(filters.maxDistanceKm), origin: origin.label });
   }
@@ -54,16 +51,15 @@ export function ResultsHeader({ model: { results, selection }, trailing }: Resul
         ) : null}
       </View>
       {results.status === "loading" && <ActivityIndicator aria-hidden color={colors.textMuted} />}
-      {isPitchList ? (
+      {selection.pitchContent && (
         <IconButton
           variant="plain"
           icon="close"
           label={t("common:actions.close")}
           onPress={selection.clear}
         />
-      ) : (
-        trailing
       )}
+      {trailing}
     </View>
   );
 }

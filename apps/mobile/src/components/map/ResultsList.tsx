@@ -24,8 +24,7 @@ function renderCard({ item }: { item: MapItem }) {
 export function ResultsList({ model: { results, selection }, List }: ResultsListProps) {
   const { t } = useTranslation(["map", "common"]);
   const styles = useStyles();
-  const { items, clusters } =
-    selection.items.length > 1 ? { items: selection.items, clusters: [] } : results.visibleContent;
+  const { items, clusters } = selection.pitchContent ?? results.visibleContent;
   const clusteredCount = countItems({ items: [], clusters });
 
   function renderNotice() {
@@ -40,6 +39,8 @@ export function ResultsList({ model: { results, selection }, List }: ResultsList
 
   return (
     <List
+      // A new key scrolls back to the top.
+      key={selection.pitchContent ? "pitch" : "area"}
       testID="results"
       data={items}
       keyExtractor={getItemKey}

@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui";
+import { useAndroidBackButton } from "@/hooks/map/useAndroidBackButton";
 import type { MapScreenModel } from "@/hooks/map/useMapScreen";
 import { createStyles, spacing } from "@/theme";
 
@@ -23,6 +24,8 @@ export function ResultsSheet({ model, collapsedHeight, topInset }: ResultsSheetP
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, "100%"], [collapsedHeight]);
+  const collapseSheet = useCallback(() => sheetRef.current?.collapse(), []);
+  useAndroidBackButton(isExpanded, collapseSheet);
 
   return (
     <BottomSheet
@@ -41,7 +44,7 @@ export function ResultsSheet({ model, collapsedHeight, topInset }: ResultsSheetP
             variant="plain"
             icon={isExpanded ? "chevron-down" : "chevron-up"}
             label={t(isExpanded ? "results.collapse" : "results.expand")}
-            onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+            onPress={isExpanded ? collapseSheet : () => sheetRef.current?.expand()}
             style={styles.toggle}
           />
         }

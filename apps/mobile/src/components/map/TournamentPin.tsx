@@ -33,7 +33,12 @@ export function TournamentPin({ thumbnailUrl, isSelected = false }: TournamentPi
     <PinFrame>
       <View style={[styles.shape, styles.poster, isSelected && styles.selectedPoster]}>
         {trophy}
-        <Image alt="" source={`${apiUrl}${thumbnailUrl}`} style={styles.image} onDisplay={redrawMarker} />
+        <Image
+          accessibilityLabel=""
+          source={`${apiUrl}${thumbnailUrl}`}
+          style={styles.image}
+          onDisplay={redrawMarker}
+        />
       </View>
       <View style={[styles.shape, styles.badge]}>
         <Icon name="trophy" size={13} color="onTournament" />

@@ -16,7 +16,7 @@ export function WideMapLayout({ model }: { model: MapScreenModel }) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   const { controller, selection, dialogs } = model;
-  const summaryItem = selection.items.length === 1 ? selection.items[0] : undefined;
+  const { summaryItem } = selection;
 
   return (
     <View style={styles.screen}>

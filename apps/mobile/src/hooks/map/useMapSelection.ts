@@ -1,11 +1,10 @@
-import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 
 import { getItemKey, type MapContent, type MapItem } from "@/utilities/map/mapItems";
 import { isSinglePitch, type MarkerGroup } from "@/utilities/map/markerGroups";
 import { measureOffset, offsetCenter, ZOOM } from "@/utilities/map/viewport";
 
+import { useAndroidBackButton } from "./useAndroidBackButton";
 import type { ViewportController } from "./useMapViewport";
 
 const ZOOM_STEP = 2;
@@ -13,8 +12,11 @@ const ZOOM_STEP = 2;
 const UNCOVERED_HEIGHT_RATIO = 0.7;
 
 export interface MapSelection {
-  /** One item shows as a summary, and the several items of one pitch as a list. */
   items: MapItem[];
+  /** The selected item, when there is only one. */
+  summaryItem: MapItem | undefined;
+  /** The selected items, when several share a pitch. They replace the results list. */
+  pitchContent: MapContent | undefined;
   pressGroup: (group: MarkerGroup) => void;
   clear: () => void;
 }
@@ -31,16 +33,7 @@ export function useMapSelection(controller: ViewportController, visibleContent: 
   // An item that was filtered or panned out of view does not come back selected.
   if (!hasSelection && selectedKeys.size > 0) clear();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasSelection || Platform.OS !== "android") return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        clear();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [clear, hasSelection])
-  );
+  useAndroidBackButton(hasSelection, clear);
 
   function pressGroup(group: MarkerGroup): void {
     if (!viewport) return;
@@ -57,5 +50,11 @@ export function useMapSelection(controller: ViewportController, visibleContent: 
       moveCamera({ ...camera, center: offsetCenter(camera, { x: 0, y: coveredHeight }) });
   }
 
-  return { items, pressGroup, clear };
+  return {
+    items,
+    summaryItem: items.length === 1 ? items[0] : undefined,
+    pitchContent: items.length > 1 ? { items, clusters: [] } : undefined,
+    pressGroup,
+    clear
+  };
 }

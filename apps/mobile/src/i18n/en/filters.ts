@@ -12,7 +12,7 @@ export const filters = {
     any: "Any day",
     today: "Today",
     weekend: "Weekend",
-    custom: "Choose dates",
+    custom: "Custom",
     first: "From",
     last: "To"
   },

@@ -1,5 +1,4 @@
 export const map = {
-  title: "Map",
   searchPlaceholder: "Town or pitch",
   locate: "Show my position",
   zoomIn: "Zoom in",
@@ -20,7 +19,6 @@ export const map = {
     tournaments_other: "{{count, number}} tournaments"
   },
   results: {
-    label: "Results",
     loadingTitle: "Looking for games…",
     expand: "Show the whole list",
     collapse: "Show the map",

@@ -14,7 +14,7 @@ export const filters: typeof english = {
     any: "Tous les jours",
     today: "Aujourd’hui",
     weekend: "Week-end",
-    custom: "Choisir les dates",
+    custom: "Autres dates",
     first: "Du",
     last: "Au"
   },

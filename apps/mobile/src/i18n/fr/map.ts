@@ -1,7 +1,6 @@
 import type { map as english } from "../en/map";
 
 export const map: typeof english = {
-  title: "Carte",
   searchPlaceholder: "Ville ou terrain",
   locate: "Afficher ma position",
   zoomIn: "Zoomer",
@@ -25,7 +24,6 @@ export const map: typeof english = {
     tournaments_other: "{{count, number}} concours"
   },
   results: {
-    label: "Résultats",
     loadingTitle: "Recherche des parties…",
     expand: "Afficher toute la liste",
     collapse: "Afficher la carte",

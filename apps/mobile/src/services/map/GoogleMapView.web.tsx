@@ -3,30 +3,24 @@ import { type ReactElement, useEffect, useImperativeHandle, useState } from "rea
 
 import { offsetCenter } from "@/utilities/map/viewport";
 
+import { useHasAuthFailed } from "./googleAuthFailure";
 import { GoogleMarker } from "./GoogleMarker";
 import { LongPressSurface } from "./LongPressSurface";
 import { CIRCLE_FILL_OPACITY, CIRCLE_STROKE_WIDTH } from "./overlays";
 import type { MapViewProps } from "./types";
 
-declare global {
-  interface Window {
-    /** Called by the Maps JavaScript API when it rejects the key. */
-    gm_authFailure?: () => void;
-  }
-}
-
 export function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement | null {
   const { colorScheme, markers, circle, isStatic = false, onError } = props;
   const apiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_WEB_KEY;
+  const hasAuthFailed = useHasAuthFailed();
   // A controlled camera also applies while the API is loading and after `colorScheme` recreates the map.
   const [camera, setCamera] = useState(props.initialCamera);
 
   useImperativeHandle(ref, () => ({ moveCamera: setCamera }));
 
   useEffect(() => {
-    if (!apiKey) onError();
-    window.gm_authFailure = onError;
-  }, [apiKey, onError]);
+    if (!apiKey || hasAuthFailed) onError();
+  }, [apiKey, hasAuthFailed, onError]);
 
   function trackCamera({ detail }: MapCameraChangedEvent): void {
     setCamera({ center: detail.center, zoom: detail.zoom });

@@ -14,14 +14,15 @@ export interface MarkerGroup extends MapContent {
 /** With the distance origin's marker, a phone draws at most 80 views. */
 const MAX_GROUP_COUNT = 79;
 
-const GROUP_RADIUS_PX = 42;
+/** A wide view is for choosing an area, so it groups more. */
+const GROUP_RADIUS_PX = { close: 40, wide: 58 };
 const PITCH_RADIUS_KM = 0.03;
 
 /** Merges the items and clusters that would overlap at `zoom`, into at most `MAX_GROUP_COUNT` groups. */
 export function groupMarkers(content: MapContent, zoom: number): MarkerGroup[] {
   const maxZoom = Math.min(Math.floor(zoom), ZOOM.max);
   const spatialIndex = new Supercluster<{ index: number }>({
-    radius: GROUP_RADIUS_PX,
+    radius: zoom > ZOOM.region ? GROUP_RADIUS_PX.close : GROUP_RADIUS_PX.wide,
     extent: 256,
     maxZoom
   }).load(

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { GamePin } from "@/components/map/GamePin";
 
@@ -131,7 +131,7 @@ describe("after a cold start with no network", () => {
     api.state.games.push(createGame({ id: "paris", pitchName: "Arènes de Lutèce", ...PARIS }));
     await panMap(PARIS);
 
-    api.setReachable(true);
+    act(() => api.setReachable(true));
 
     expect(await withinResults().findByText("Arènes de Lutèce")).toBeOnTheScreen();
   });
