@@ -23,7 +23,7 @@ test("acceptance 12: deleting the account ends the session and cancels its games
 
   await expect(page.getByText("You are not signed in")).toBeVisible();
   expect((await organizer.client.GET("/me")).response.status).toBe(401);
-  await expect(playerPage.getByTestId("detail-content")).toContainText("Cancelled");
+  await expect(playerPage.getByTestId("detail-content")).toContainText("This game was cancelled");
   await expect(playerPage.getByText("Honoré")).toHaveCount(0);
   await playerPage.close();
 });
@@ -92,6 +92,18 @@ test("consent given in Ad choices changes the banner at once", async ({ page }) 
   await page.getByRole("button", { name: "Back" }).click();
 
   await expect(page.getByRole("link", { name: /Boules forged in the Loire/ })).toBeVisible();
+});
+
+test("a crashed screen leads back to the map", async ({ page }) => {
+  await page.route("**/auth/nonce", (route) =>
+    route.fulfill({ contentType: "application/json", body: "null" })
+  );
+  await openApp(page, "/sign-in");
+
+  // Under Metro, the error overlay would intercept a real click.
+  await page.getByRole("button", { name: "Back to the map" }).dispatchEvent("click");
+
+  await expect(page.getByRole("tab", { name: "Map", selected: true })).toBeAttached();
 });
 
 test("an unknown address leads back to the map", async ({ page }) => {

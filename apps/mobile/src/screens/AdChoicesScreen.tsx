@@ -7,6 +7,7 @@ import { Card, ListRow, Screen, Section, SwitchRow, Text } from "@/components/ui
 import { useAdConsent } from "@/hooks/ads/useAdConsent";
 import { getFormatLocale } from "@/i18n/locale";
 import { useServices } from "@/providers/ServicesProvider";
+import { joinFacts } from "@/utilities/format/joinFacts";
 import { goBack } from "@/utilities/navigation/goBack";
 
 export function AdChoicesScreen() {
@@ -23,7 +24,7 @@ export function AdChoicesScreen() {
       <Card>
         <SwitchRow
           label={t("choices.toggle")}
-          description={date ? t(`choices.status.${adConsent}`, { date }) : t("choices.status.unknown")}
+          description={joinFacts(t(`choices.status.${adConsent}`), date)}
           value={adConsent === "granted"}
           onChange={answerAdConsent}
         />

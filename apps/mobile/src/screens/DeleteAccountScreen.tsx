@@ -14,39 +14,33 @@ export function DeleteAccountScreen() {
   const user = useSessionUser();
   const deletion = useDeleteAccount();
 
-  function renderContent() {
-    if (user) {
-      return (
-        <DeletionForm
-          displayName={user.displayName}
-          isDeleting={deletion.isPending}
-          onConfirm={() => deletion.mutate()}
-        />
-      );
-    }
-    // The session ends just before the mutation reports its success.
-    if (deletion.isPending || deletion.isSuccess) {
-      return (
+  if (user) {
+    return (
+      <DeletionForm
+        displayName={user.displayName}
+        isDeleting={deletion.isPending}
+        onConfirm={() => deletion.mutate()}
+      />
+    );
+  }
+  // The session ends just before the mutation reports its success.
+  const isDeleted = deletion.isPending || deletion.isSuccess;
+  return (
+    <Screen title={t("deletion.title")} onBack={goBack}>
+      {isDeleted ? (
         <BackToMapState
           icon="checkmark"
           title={t("deletion.doneTitle")}
           message={t("deletion.doneMessage")}
         />
-      );
-    }
-    return (
-      <EmptyState
-        icon="person-outline"
-        title={t("deletion.signedOutTitle")}
-        message={t("deletion.signedOutMessage")}
-        action={{ label: t("common:actions.signIn"), onPress: () => router.navigate("/sign-in") }}
-      />
-    );
-  }
-
-  return (
-    <Screen title={t("deletion.title")} onBack={goBack}>
-      {renderContent()}
+      ) : (
+        <EmptyState
+          icon="person-outline"
+          title={t("deletion.signedOutTitle")}
+          message={t("deletion.signedOutMessage")}
+          action={{ label: t("common:actions.signIn"), onPress: () => router.navigate("/sign-in") }}
+        />
+      )}
     </Screen>
   );
 }

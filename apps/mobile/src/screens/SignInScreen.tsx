@@ -27,7 +27,7 @@ export function SignInScreen() {
     <Screen title={t("title")} onClose={goBack}>
       {user?.needsDisplayName ? (
         <View style={styles.column}>
-          <SignInHero icon="happy-outline" title={t("name.title")} message={t("name.message")} />
+          <SignInHero title={t("name.title")} message={t("name.message")} />
           <DisplayNameForm submitLabel={t("name.submit")} />
         </View>
       ) : (

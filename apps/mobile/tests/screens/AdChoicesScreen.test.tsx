@@ -4,6 +4,8 @@ import { Linking } from "react-native";
 import { createFakeAds } from "../../dev/ads/createFakeAds";
 import { renderApp } from "../support/renderApp";
 
+jest.mocked(Linking.openURL).mockResolvedValue(true);
+
 describe("AdChoicesScreen", () => {
   it("is off before the user has answered", async () => {
     await renderApp({ url: "/ad-choices" });
@@ -13,9 +15,9 @@ describe("AdChoicesScreen", () => {
   });
 
   it.each([
-    ["unknown", "You accepted on 1 June 2027."],
-    ["declined", "You accepted on 1 June 2027."],
-    ["granted", "You declined on 1 June 2027."]
+    ["unknown", "Accepted · 1 June 2027"],
+    ["declined", "Accepted · 1 June 2027"],
+    ["granted", "Declined · 1 June 2027"]
   ])("changes consent from %s with one tap, and dates it", async (adConsent, expectedStatus) => {
     await renderApp({ url: "/ad-choices", settings: { adConsent } });
 

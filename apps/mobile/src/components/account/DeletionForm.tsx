@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice, TextField } from "@/components/ui";
+import { Button, Notice, Screen, TextField } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getLanguage } from "@/i18n/locale";
 import { isDeleteConfirmation } from "@/utilities/account/deleteConfirmation";
+import { goBack } from "@/utilities/navigation/goBack";
 
 import { DeletionConsequences } from "./DeletionConsequences";
 
@@ -18,8 +19,20 @@ export function DeletionForm({ displayName, isDeleting, onConfirm }: DeletionFor
   const { t } = useTranslation(["account", "common"]);
   const isOnline = useIsOnline();
   const [typedText, setTypedText] = useState("");
-  return (
+  const footer = (
     <>
+      {!isOnline && <Notice icon="cloud-offline-outline" message={t("common:offline.actionDisabled")} />}
+      <Button
+        variant="danger"
+        label={t("deletion.submit")}
+        isLoading={isDeleting}
+        isDisabled={!isOnline || !isDeleteConfirmation(typedText, getLanguage())}
+        onPress={onConfirm}
+      />
+    </>
+  );
+  return (
+    <Screen title={t("deletion.title")} onBack={goBack} footer={footer}>
       <Notice
         icon="warning-outline"
         tone="danger"
@@ -37,14 +50,6 @@ export function DeletionForm({ displayName, isDeleting, onConfirm }: DeletionFor
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {!isOnline && <Notice icon="cloud-offline-outline" message={t("common:offline.actionDisabled")} />}
-      <Button
-        variant="danger"
-        label={t("deletion.submit")}
-        isLoading={isDeleting}
-        isDisabled={!isOnline || !isDeleteConfirmation(typedText, getLanguage())}
-        onPress={onConfirm}
-      />
-    </>
+    </Screen>
   );
 }

@@ -4,7 +4,8 @@ import { Illustration, Text, type IconName } from "@/components/ui";
 import { createStyles, spacing } from "@/theme";
 
 interface SignInHeroProps {
-  icon: IconName;
+  /** Leave out where the keyboard needs the room. */
+  icon?: IconName;
   title: string;
   message: string;
 }
@@ -13,7 +14,7 @@ export function SignInHero({ icon, title, message }: SignInHeroProps) {
   const styles = useStyles();
   return (
     <View style={styles.hero}>
-      <Illustration icon={icon} />
+      {icon && <Illustration icon={icon} />}
       <Text role="heading" aria-level={2} variant="title" maxScale={1.5} isCentered style={styles.title}>
         {title}
       </Text>

@@ -8,8 +8,10 @@ import { useAdConsent } from "@/hooks/ads/useAdConsent";
 import { useServices } from "@/providers/ServicesProvider";
 import { createStyles, spacing } from "@/theme";
 
-import { GamesScene } from "./GamesScene";
+import { ConsentScene } from "./ConsentScene";
 import { WelcomeLayout } from "./WelcomeLayout";
+
+const TEXT_AREA_HEIGHT = 590;
 
 /** Refusing must be as easy as accepting, so both buttons have the same look and size. */
 export function ConsentStep({ onDone }: { onDone: () => void }) {
@@ -31,8 +33,8 @@ export function ConsentStep({ onDone }: { onDone: () => void }) {
   );
   return (
     <WelcomeLayout
-      scene={<GamesScene />}
-      hasSceneOnPhone={false}
+      scene={<ConsentScene />}
+      textAreaHeight={TEXT_AREA_HEIGHT}
       title={t("consent.title")}
       message={t("ads:choices.introduction")}
       footer={footer}

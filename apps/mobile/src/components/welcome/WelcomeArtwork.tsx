@@ -7,18 +7,22 @@ import { createStyles, getTextScale, spacing, useIsWideLayout } from "@/theme";
 import { SCENE_SIZE } from "./SceneElement";
 import { StreetBackdrop } from "./StreetBackdrop";
 
-/** The height that the title, the message and the buttons need under the artwork, at the default text size. */
-const TEXT_AREA_HEIGHT = 370;
-const MIN_HEIGHT = 190;
+const DEFAULT_TEXT_AREA_HEIGHT = 370;
+const MIN_HEIGHT = 150;
 const MAX_HEIGHT = 500;
 
+interface WelcomeArtworkProps extends PropsWithChildren {
+  /** The height to leave under the artwork for text and buttons, at the default text size. */
+  textAreaHeight?: number;
+}
+
 /** A scene over the drawn town: the top of a phone's screen, or the left half of a wide one. */
-export function WelcomeArtwork({ children }: PropsWithChildren) {
+export function WelcomeArtwork({ textAreaHeight = DEFAULT_TEXT_AREA_HEIGHT, children }: WelcomeArtworkProps) {
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight = window.height - insets.bottom - TEXT_AREA_HEIGHT * getTextScale();
+  const freeHeight = window.height - insets.bottom - textAreaHeight * getTextScale();
   const height = isWide ? window.height : Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT);
   const width = isWide ? window.width / 2 : window.width;
   const paddingTop = insets.top + (isWide ? 0 : spacing.xxl);

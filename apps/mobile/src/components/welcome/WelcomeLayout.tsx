@@ -9,8 +9,7 @@ import { WelcomeArtwork } from "./WelcomeArtwork";
 
 interface WelcomeLayoutProps extends PropsWithChildren {
   scene: ReactNode;
-  /** False leaves a phone's whole height to the text. */
-  hasSceneOnPhone?: boolean;
+  textAreaHeight?: number;
   title: string;
   message: string;
   footer: ReactNode;
@@ -18,7 +17,7 @@ interface WelcomeLayoutProps extends PropsWithChildren {
 
 export function WelcomeLayout({
   scene,
-  hasSceneOnPhone = true,
+  textAreaHeight,
   title,
   message,
   footer,
@@ -27,20 +26,14 @@ export function WelcomeLayout({
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const insets = useSafeAreaInsets();
-  const artwork = <WelcomeArtwork>{scene}</WelcomeArtwork>;
-  const isTextFirst = !isWide && !hasSceneOnPhone;
+  const artwork = <WelcomeArtwork textAreaHeight={textAreaHeight}>{scene}</WelcomeArtwork>;
   return (
-    <View style={[styles.screen, isTextFirst && { paddingTop: insets.top }]}>
+    <View style={styles.screen}>
       {isWide && artwork}
       <View style={[styles.column, isWide && styles.wideColumn]}>
         {/* The tab stop lets a keyboard scroll text that contains no control. */}
-        <ScrollView
-          tabIndex={0}
-          bounces={false}
-          style={isWide && styles.wideScroll}
-          contentContainerStyle={isTextFirst && styles.centered}
-        >
-          {!isWide && hasSceneOnPhone && artwork}
+        <ScrollView tabIndex={0} bounces={false} style={isWide && styles.wideScroll}>
+          {!isWide && artwork}
           <View style={styles.texts}>
             <Text role="heading" aria-level={1} aria-live="polite" variant="display" maxScale={1.3}>
               {title}
@@ -62,7 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
   column: { flex: 1 },
   wideColumn: { justifyContent: "center", maxWidth: 480, marginHorizontal: "auto" },
   wideScroll: { flexGrow: 0 },
-  centered: { flexGrow: 1, justifyContent: "center" },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm }
 }));

@@ -28,7 +28,7 @@ export const account = {
   reminder: {
     title: "Remind me before a game",
     leadTimes: { minutes15: "15 min", minutes60: "1 hour", minutes180: "3 hours" },
-    webNote: "Reminders ring in the phone app, which has its own setting."
+    webNote: "Reminders ring only in the phone app."
   },
   sound: { title: "Sound", effects: "Effects", music: "Music", off: "Off", level: "{{percent}}%" },
   privacy: { title: "Privacy", blockedPlayers: "Blocked players" },

@@ -12,8 +12,8 @@ export const ads = {
     toggle: "Personalized ads",
     status: {
       unknown: "You have not chosen yet, so they are off.",
-      granted: "You accepted on {{date}}.",
-      declined: "You declined on {{date}}."
+      granted: "Accepted",
+      declined: "Declined"
     },
     grantedTitle: "If you accept",
     grantedMessage:

@@ -9,7 +9,7 @@ export const welcome = {
     },
     tournaments: {
       title: "Follow the club tournaments",
-      message: "A trophy marks a tournament. Open it for the poster, and follow it to keep it in your agenda."
+      message: "A trophy marks a tournament. See its poster, and follow it in your agenda."
     },
     post: {
       title: "No game nearby? Post the first",
@@ -29,6 +29,7 @@ export const welcome = {
     message:
       "Your position centres the map and gives distances. It stays on this device and is never sent to us.",
     allow: "Use my location",
+    continue: "Continue",
     notNow: "Not now"
   }
 };

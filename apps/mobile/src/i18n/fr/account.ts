@@ -30,7 +30,7 @@ export const account: typeof english = {
   reminder: {
     title: "Rappel avant une partie",
     leadTimes: { minutes15: "15 min", minutes60: "1 heure", minutes180: "3 heures" },
-    webNote: "Les rappels sonnent dans l’application mobile, qui a son propre réglage."
+    webNote: "Les rappels ne sonnent que dans l’application mobile."
   },
   sound: { title: "Son", effects: "Effets", music: "Musique", off: "Coupé", level: "{{percent}} %" },
   privacy: { title: "Vie privée", blockedPlayers: "Joueurs bloqués" },

@@ -14,8 +14,8 @@ export const ads: typeof english = {
     toggle: "Publicités personnalisées",
     status: {
       unknown: "Vous n’avez pas encore choisi : elles sont désactivées.",
-      granted: "Vous avez accepté le {{date}}.",
-      declined: "Vous avez refusé le {{date}}."
+      granted: "Acceptées",
+      declined: "Refusées"
     },
     grantedTitle: "Si vous acceptez",
     grantedMessage:

@@ -19,11 +19,11 @@ export const help: typeof english = {
       },
       {
         title: "Comment proposer une partie ?",
-        text: "Sur la carte, touchez le bouton +, puis choisissez le terrain, l’heure et la formule. Une partie commence dans 15 minutes au plus tôt et peut se répéter jusqu’à 12 semaines. Si vous la déplacez ou l’annulez, les joueurs sont prévenus."
+        text: "Sur la carte, touchez Publier, puis choisissez le terrain, l’heure et la formule. Une partie commence dans 15 minutes au plus tôt et peut se répéter jusqu’à 12 semaines. Si vous la déplacez ou l’annulez, les joueurs sont prévenus."
       },
       {
         title: "Comment annoncer le concours de mon club ?",
-        text: "Touchez le bouton +, choisissez un concours et ajoutez son affiche. Vous pouvez aussi importer toute une saison depuis un tableur. Le numéro de téléphone indiqué est public. La mention Validé apparaît après vérification par un modérateur."
+        text: "Touchez Publier, choisissez un concours et ajoutez son affiche. Vous pouvez aussi importer toute une saison depuis un tableur. Le numéro de téléphone indiqué est public. La mention Validé apparaît après vérification par un modérateur."
       },
       {
         title: "Pourquoi n’ai-je pas reçu de rappel ?",

@@ -33,6 +33,7 @@ export const welcome: typeof english = {
     message:
       "Votre position centre la carte et donne les distances. Elle reste sur cet appareil et ne nous est jamais envoyée.",
     allow: "Utiliser ma position",
+    continue: "Continuer",
     notNow: "Plus tard"
   }
 };

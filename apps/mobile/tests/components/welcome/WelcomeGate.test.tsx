@@ -49,20 +49,19 @@ describe("Welcome", () => {
     expect(useSettingsStore.getState().adConsent).toBe(expected);
   });
 
-  it.each([
-    ["Use my location", true, 1],
-    ["Use my location", false, 1],
-    ["Not now", false, 0]
-  ])("leads to the map after %s with permission=%s", async (buttonName, isLocationGranted, promptCount) => {
-    const location = await renderFirstLaunch({ isLocationGranted });
-    await pressButton("Skip");
-    await pressButton("Decline");
+  it.each([true, false])(
+    "leads to the map when the location prompt resolves to %s",
+    async (isLocationGranted) => {
+      const location = await renderFirstLaunch({ isLocationGranted });
+      await pressButton("Skip");
+      await pressButton("Decline");
 
-    await pressButton(buttonName);
+      await pressButton(/Use my location|Continue/);
 
-    expect(await screen.findByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
-    expect(location.requestPermission).toHaveBeenCalledTimes(promptCount);
-  });
+      expect(await screen.findByRole("tab", { name: "Map", selected: true })).toBeOnTheScreen();
+      expect(location.requestPermission).toHaveBeenCalledTimes(1);
+    }
+  );
 
   it("stays out of the way of a launch from a link", async () => {
     await renderFirstLaunch({ url: "/privacy" });
