@@ -19,6 +19,10 @@ class Town:
     lng: float
 
 
+# Two more pitches inside the dev map's first screen, clear of the sample games.
+CENTRAL_LYON_HOSTS = (Town(1, "Lyon", 45.7755, 4.8385), Town(2, "Lyon", 45.7680, 4.8135))
+
+
 def is_near_lyon(town: Town) -> bool:
     return max(abs(town.lat - LYON_LAT), abs(town.lng - LYON_LNG)) < LYON_AREA_DEGREES
 
@@ -39,4 +43,4 @@ def list_host_towns() -> list[Town]:
         largest_by_cell.setdefault(
             (round(town.lat / GRID_LAT_DEGREES), round(town.lng / GRID_LNG_DEGREES)), town
         )
-    return list(dict.fromkeys([*filter(is_near_lyon, towns), *largest_by_cell.values()]))
+    return list(dict.fromkeys([*CENTRAL_LYON_HOSTS, *filter(is_near_lyon, towns), *largest_by_cell.values()]))

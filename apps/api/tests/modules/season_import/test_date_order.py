@@ -49,6 +49,18 @@ async def test_only_a_title_with_one_year_completes_a_date(seasons, title, expec
     assert row["startAt"] == expected_start
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_codes"),
+    [("7/3/2027", ["ambiguous"]), ("3/7/2027", []), ("7 mars 2027", []), ("4/9/2027", [])],
+)
+async def test_date_that_fits_between_its_neighbors_only_when_swapped_is_refused(
+    seasons, text, expected_codes
+):
+    _, row, _ = await seasons.list_rows(encode_dates(["19/06/2027", text, "10/07/2027"]))
+
+    assert [problem["code"] for problem in row["problems"]] == expected_codes
+
+
 async def test_times_follow_daylight_saving_at_the_pitch(seasons):
     rows = await seasons.list_rows(encode_dates(["27/03/2027", "28/03/2027"]))
 

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from datetime import date
 
 from cochonnet.modules.season_import.enums import DateOrder
 
@@ -23,3 +24,10 @@ def choose_date_order(
     is_day_first = day_first_margin > 0 if day_first_margin else country_code not in MONTH_FIRST_COUNTRIES
     inferred_order = DateOrder.DAY_FIRST if is_day_first else DateOrder.MONTH_FIRST
     return requested_order or inferred_order, any(first != second for first, second in pairs)
+
+
+def is_probably_swapped(previous: date, current: date, following: date) -> bool:
+    """Return whether current lies between its neighbors only once its day and month are exchanged."""
+    if current.day > 12 or previous <= current <= following:
+        return False
+    return previous <= current.replace(month=current.day, day=current.month) <= following
