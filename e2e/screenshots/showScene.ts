@@ -24,6 +24,8 @@ export async function showScene(page: Page, scene: Scene, variant: Variant): Pro
       })
   });
   await page.waitForFunction(
-    () => document.fonts.status === "loaded" && [...document.images].every((image) => image.complete)
+    () =>
+      document.fonts.status === "loaded" &&
+      [...document.images].every((image) => image.complete || !image.checkVisibility())
   );
 }

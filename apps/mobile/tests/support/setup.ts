@@ -4,7 +4,7 @@ import "@date-fns/tz";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { changeLanguage } from "i18next";
-import { Dimensions } from "react-native";
+import { Dimensions, Linking } from "react-native";
 
 import { setDeviceLocale } from "./deviceLocale";
 
@@ -19,4 +19,5 @@ beforeEach(async () => {
   await changeLanguage("en-GB");
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
