@@ -4,6 +4,7 @@ import { expect, test } from "@playwright/test";
 
 import { openApp } from "./support/app";
 import { createGameWithPlayers, getSeatCount, pressButton } from "./support/details";
+import { API_URL } from "./support/urls";
 
 const GAME_FIELDS = { pitchName: "Clos Jouve", address: "Croix-Rousse, Lyon", notes: "Bring <b>water</b>" };
 
@@ -74,7 +75,7 @@ test.describe("with JavaScript off", () => {
   test("acceptance 11: a shared link shows the game's details", async ({ page }) => {
     const { path } = await createGameWithPlayers(["Karim"], GAME_FIELDS);
 
-    await page.goto(path);
+    await page.goto(API_URL + path);
 
     await expect(page.getByRole("heading", { name: "Clos Jouve" })).toBeVisible();
     await expect(page.getByText("18:00")).toBeVisible();

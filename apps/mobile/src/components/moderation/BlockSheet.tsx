@@ -20,7 +20,9 @@ export function BlockSheet({ user, sheet, onBlocked }: BlockSheetProps) {
     () => blockUser(api, user.id),
     () => {
       showToast(t("block.done", { name }));
-      sheet.closeThen(() => onBlocked?.());
+      sheet.close();
+      // Not deferred: the refetch of a blocked organizer's game answers 404, which unmounts this sheet.
+      onBlocked?.();
     }
   );
   return (

@@ -32,28 +32,30 @@ export function PosterHero({ name, posterUrl, thumbnailUrl, height }: PosterHero
   const posterWidth = (height - topPadding - spacing.lg) * aspectRatio;
   const sources = { source: { uri: apiUrl + posterUrl }, placeholder: { uri: apiUrl + thumbnailUrl } };
   return (
-    <View style={[styles.hero, { height, paddingTop: topPadding }]}>
-      <Image alt="" source={sources.placeholder} blurRadius={28} style={styles.backdrop} />
-      <View style={styles.tint} />
+    <>
       <Touchable
         aria-label={t("poster.open")}
         onPress={() => setIsViewerOpen(true)}
-        style={[styles.frame, { width: posterWidth, aspectRatio }]}
+        style={[styles.hero, { height, paddingTop: topPadding }]}
       >
-        <Icon name="trophy" size={48} color="tournamentText" />
-        <Image
-          {...sources}
-          alt=""
-          placeholderContentFit="cover"
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          style={styles.poster}
-        />
+        <Image accessibilityLabel="" source={sources.placeholder} blurRadius={28} style={styles.backdrop} />
+        <View style={styles.tint} />
+        <View style={[styles.frame, { width: posterWidth, aspectRatio }]}>
+          <Icon name="trophy" size={48} color="tournamentText" />
+          <Image
+            {...sources}
+            accessibilityLabel=""
+            placeholderContentFit="cover"
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={styles.poster}
+          />
+        </View>
         <View style={styles.expandHint}>
-          <Icon name="expand" size={16} color="white" />
+          <Icon name="expand" size={18} color="white" />
         </View>
       </Touchable>
       {isViewerOpen && <PosterViewer name={name} {...sources} onClose={() => setIsViewerOpen(false)} />}
-    </View>
+    </>
   );
 }
 
@@ -81,9 +83,9 @@ const useStyles = createStyles(({ colors }) => ({
   poster: { ...StyleSheet.absoluteFill, borderRadius: radius.md },
   expandHint: {
     position: "absolute",
-    right: spacing.sm,
-    bottom: spacing.sm,
-    padding: 6,
+    right: layout.gutter,
+    bottom: spacing.lg,
+    padding: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.scrim
   }

@@ -48,7 +48,7 @@ export function PosterViewer({ name, source, placeholder, onClose }: PosterViewe
             <Animated.View style={[styles.fill, styles.canvas, zoomStyle]}>
               <Image
                 accessible
-                alt={label}
+                accessibilityLabel={label}
                 source={source}
                 placeholder={placeholder}
                 contentFit="contain"

@@ -24,7 +24,7 @@ export const games = {
   },
   findAnother: "Find another game",
   notes: "Notes",
-  notFound: "This game does not exist",
+  notFound: "This game is not available",
   players: {
     title: "Players",
     organizer: "Organizer",

@@ -8,7 +8,7 @@ export const tournaments = {
   followers_one: "{{count}} person follows this tournament",
   followers_other: "{{count}} people follow this tournament",
   about: "About",
-  notFound: "This tournament does not exist",
+  notFound: "This tournament is not available",
   findAnother: "Find another tournament",
   follow: {
     action: "Follow",

@@ -26,7 +26,7 @@ export const games: typeof english = {
   },
   findAnother: "Trouver une autre partie",
   notes: "Notes",
-  notFound: "Cette partie n’existe pas",
+  notFound: "Cette partie n’est pas disponible",
   players: {
     title: "Joueurs",
     organizer: "Organise",

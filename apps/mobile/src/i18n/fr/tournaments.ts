@@ -10,7 +10,7 @@ export const tournaments: typeof english = {
   followers_one: "{{count}} personne suit ce concours",
   followers_other: "{{count}} personnes suivent ce concours",
   about: "Informations",
-  notFound: "Ce concours n’existe pas",
+  notFound: "Ce concours n’est pas disponible",
   findAnother: "Trouver un autre concours",
   follow: {
     action: "Suivre",

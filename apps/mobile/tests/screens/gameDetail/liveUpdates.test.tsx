@@ -43,7 +43,7 @@ it("replaces a game that a moderator hides with the not-found state", async () =
 
   await act(async () => socket.emitMessage({ type: "game", id: "game-1", cells: ["u05kq"] }));
 
-  expect(await screen.findByText("This game does not exist")).toBeOnTheScreen();
+  expect(await screen.findByText("This game is not available")).toBeOnTheScreen();
 });
 
 it("refetches after a reconnection", async () => {
