@@ -1,7 +1,9 @@
 from datetime import UTC, datetime
 
 import pytest
+from sqlalchemy import text
 
+from cochonnet.jobs import purge_consumed_broker_messages
 from tests.support.servers import wait_for_item
 from tests.support.worker import interrupt_broker, kill_process, wait_for_log
 
@@ -44,3 +46,17 @@ async def test_worker_resumes_after_a_database_outage(start_worker, database_url
     await queue_mail(subject="After the outage")
 
     assert (await wait_for_item(smtp_inbox.messages))["Subject"] == "After the outage"
+
+
+async def test_purge_deletes_the_consumed_broker_messages(start_worker, queue_mail, smtp_inbox, db_session):
+    count_consumed_messages = text("SELECT count(*) FROM kombu_message WHERE NOT visible")
+    await queue_mail()
+    worker = await start_worker()
+    await wait_for_item(smtp_inbox.messages)
+    await kill_process(worker)
+    count_before_purge = await db_session.scalar(count_consumed_messages)
+
+    await purge_consumed_broker_messages(db_session)
+
+    assert count_before_purge > 0
+    assert await db_session.scalar(count_consumed_messages) == 0

@@ -22,11 +22,6 @@ def select_blocked_user_ids(blocker_id: UUID) -> Select[UUID]:
     return select(UserBlock.blocked_id).where(UserBlock.blocker_id == blocker_id)
 
 
-async def has_block(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> bool:
-    condition = exists().where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
-    return bool(await session.scalar(select(condition)))
-
-
 async def has_block_between(session: AsyncSession, user_id: UUID, other_id: UUID) -> bool:
     """Return whether either user has blocked the other."""
     return bool(await session.scalar(SELECT_BLOCK_BETWEEN, {"user_id": user_id, "other_id": other_id}))
