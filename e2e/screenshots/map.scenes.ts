@@ -4,7 +4,7 @@ import { disconnectApi } from "../support/app";
 import { waitForMapTiles } from "../support/map";
 import type { Scene, SceneContext } from "./scene";
 
-const HOME = { id: "home", label: "Home", address: "Lyon, France", lat: 45.7605, lng: 4.8415 };
+const HOME = { id: "home", label: "Home", address: "Lyon, France", lat: 45.7635, lng: 4.8365 };
 const AT_HOME = { savedPlaces: { places: [HOME], selectedPlaceId: HOME.id } };
 const EMPTY_AREA = { map: { lastCamera: { center: { lat: 58.38, lng: 26.72 }, zoom: 13 } } };
 const FRANCE = { map: { lastCamera: { center: { lat: 47.4, lng: 2.6 }, zoom: 5 } } };

@@ -3,7 +3,10 @@ import { View } from "react-native";
 
 import { Button, IconButton } from "@/components/ui";
 import type { MapDialogs } from "@/hooks/map/useMapDialogs";
-import { createStyles, floatingShadow, radius, spacing } from "@/theme";
+import { createStyles, floatingShadow, radius, spacing, touchTarget } from "@/theme";
+
+/** With the gap below them. */
+export const MAP_BUTTONS_HEIGHT = touchTarget.primary + spacing.md;
 
 export function MapButtons({ dialogs: { locator, post } }: { dialogs: MapDialogs }) {
   const { t } = useTranslation("map");

@@ -4,10 +4,11 @@ import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { MapScreenModel } from "@/hooks/map/useMapScreen";
+import { useRevealSummaryPin } from "@/hooks/map/useRevealSummaryPin";
 import { createStyles, layout, spacing } from "@/theme";
 
 import { ItemSummary } from "./ItemSummary";
-import { MapButtons } from "./MapButtons";
+import { MAP_BUTTONS_HEIGHT, MapButtons } from "./MapButtons";
 import { MapSearchBar } from "./MapSearchBar";
 import { ResultsMap } from "./ResultsMap";
 import { ResultsSheet } from "./ResultsSheet";
@@ -28,6 +29,10 @@ export function PhoneMapLayout({ model }: { model: MapScreenModel }) {
   const [summaryHeight, setSummaryHeight] = useState(collapsedHeight);
   const { selection, dialogs } = model;
   const { summaryItem } = selection;
+  // On a small screen or with large text, a tall summary takes the buttons' room.
+  const summaryOverflow = summaryItem ? summaryHeight - collapsedHeight : 0;
+  const hasButtons = summaryOverflow <= spacing.sm;
+  useRevealSummaryPin(model, hasButtons ? MAP_BUTTONS_HEIGHT : summaryOverflow);
 
   return (
     <View style={[styles.screen, { paddingBottom: collapsedHeight }]}>
@@ -39,12 +44,11 @@ export function PhoneMapLayout({ model }: { model: MapScreenModel }) {
       >
         <MapSearchBar dialogs={dialogs} isFloating />
       </View>
-      <View
-        pointerEvents="box-none"
-        style={[styles.buttons, { bottom: summaryItem ? summaryHeight : collapsedHeight }]}
-      >
-        <MapButtons dialogs={dialogs} />
-      </View>
+      {hasButtons && (
+        <View pointerEvents="box-none" style={[styles.buttons, { bottom: collapsedHeight }]}>
+          <MapButtons dialogs={dialogs} />
+        </View>
+      )}
       {summaryItem ? (
         <BottomSheet
           {...sheetSurfaceProps}

@@ -7,7 +7,7 @@ import { PosterThumbnail } from "@/components/tournaments/PosterThumbnail";
 import { Badge } from "@/components/ui";
 import { useItemDistance } from "@/hooks/map/useItemDistance";
 import { useTournamentDetail } from "@/hooks/tournaments/useTournamentDetail";
-import { formatDayAndTime } from "@/utilities/format/dates";
+import { formatShortDay, formatTime } from "@/utilities/format/dates";
 import { joinFacts } from "@/utilities/format/joinFacts";
 import { formatEntryFee } from "@/utilities/format/numbers";
 
@@ -23,7 +23,7 @@ export function TournamentSummary({ pin, ...actions }: SummaryActions & { pin: T
       {...actions}
       leading={<PosterThumbnail thumbnailUrl={tournament.thumbnailUrl} />}
       title={tournament.name}
-      subtitle={joinFacts(formatDayAndTime(tournament), distance)}
+      subtitle={joinFacts(`${formatShortDay(tournament)}, ${formatTime(tournament)}`, distance)}
       primaryAction={<FollowButton tournament={tournament} />}
     >
       <Badge

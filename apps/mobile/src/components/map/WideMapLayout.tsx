@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { MapScreenModel } from "@/hooks/map/useMapScreen";
+import { useRevealSummaryPin } from "@/hooks/map/useRevealSummaryPin";
 import { createStyles, floatingShadow, layout, spacing } from "@/theme";
 
 import { ItemSummary } from "./ItemSummary";
@@ -12,11 +14,15 @@ import { ResultsList } from "./ResultsList";
 import { ResultsMap } from "./ResultsMap";
 import { ZoomButtons } from "./ZoomButtons";
 
+const ATTRIBUTION_HEIGHT = 32;
+
 export function WideMapLayout({ model }: { model: MapScreenModel }) {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   const { controller, selection, dialogs } = model;
   const { summaryItem } = selection;
+  const [bottomRowHeight, setBottomRowHeight] = useState(0);
+  useRevealSummaryPin(model, bottomRowHeight + ATTRIBUTION_HEIGHT);
 
   return (
     <View style={styles.screen}>
@@ -29,7 +35,11 @@ export function WideMapLayout({ model }: { model: MapScreenModel }) {
         <ResultsMap model={model} />
         <View pointerEvents="box-none" style={[styles.overlay, { paddingTop }]}>
           <ZoomButtons controller={controller} />
-          <View pointerEvents="box-none" style={styles.bottomRow}>
+          <View
+            pointerEvents="box-none"
+            style={styles.bottomRow}
+            onLayout={({ nativeEvent }) => setBottomRowHeight(nativeEvent.layout.height)}
+          >
             <MapButtons dialogs={dialogs} />
             {summaryItem && (
               <View style={styles.summary}>
@@ -51,7 +61,7 @@ const useStyles = createStyles(({ colors }) => ({
     ...StyleSheet.absoluteFill,
     justifyContent: "space-between",
     padding: spacing.lg,
-    paddingBottom: 32
+    paddingBottom: ATTRIBUTION_HEIGHT
   },
   bottomRow: {
     flexDirection: "row-reverse",

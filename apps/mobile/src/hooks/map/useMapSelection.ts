@@ -2,14 +2,12 @@ import { useCallback, useMemo, useState } from "react";
 
 import { getItemKey, type MapContent, type MapItem } from "@/utilities/map/mapItems";
 import { isSinglePitch, type MarkerGroup } from "@/utilities/map/markerGroups";
-import { measureOffset, offsetCenter, ZOOM } from "@/utilities/map/viewport";
+import { ZOOM } from "@/utilities/map/viewport";
 
 import { useAndroidBackButton } from "./useAndroidBackButton";
 import type { ViewportController } from "./useMapViewport";
 
 const ZOOM_STEP = 2;
-/** A summary can cover the map below this fraction of its height. */
-const UNCOVERED_HEIGHT_RATIO = 0.7;
 
 export interface MapSelection {
   items: MapItem[];
@@ -37,17 +35,10 @@ export function useMapSelection(controller: ViewportController, visibleContent: 
 
   function pressGroup(group: MarkerGroup): void {
     if (!viewport) return;
-    const { camera, size } = viewport;
-    const canSplit = group.clusters.length > 0 || (!isSinglePitch(group) && camera.zoom < ZOOM.max);
-    if (canSplit) {
-      return moveCamera({ center: group.coordinates, zoom: Math.min(camera.zoom + ZOOM_STEP, ZOOM.max) });
-    }
-
-    setSelectedKeys(new Set(group.items.map(getItemKey)));
-    const offsetY = measureOffset(camera, group.coordinates).y;
-    const coveredHeight = offsetY - (UNCOVERED_HEIGHT_RATIO - 0.5) * size.height;
-    if (coveredHeight > 0)
-      moveCamera({ ...camera, center: offsetCenter(camera, { x: 0, y: coveredHeight }) });
+    const { zoom } = viewport.camera;
+    const canSplit = group.clusters.length > 0 || (!isSinglePitch(group) && zoom < ZOOM.max);
+    if (canSplit) moveCamera({ center: group.coordinates, zoom: Math.min(zoom + ZOOM_STEP, ZOOM.max) });
+    else setSelectedKeys(new Set(group.items.map(getItemKey)));
   }
 
   return {

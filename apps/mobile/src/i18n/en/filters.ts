@@ -9,7 +9,7 @@ export const filters = {
   kind: { title: "Show", all: "Both", games: "Games", tournaments: "Tournaments" },
   date: {
     title: "When",
-    any: "Any day",
+    any: "Any",
     today: "Today",
     weekend: "Weekend",
     custom: "Custom",

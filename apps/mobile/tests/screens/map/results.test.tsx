@@ -53,6 +53,14 @@ it("closes the summary when the map is pressed", async () => {
   expect(screen.queryByTestId("summary")).toBeNull();
 });
 
+it("pans to keep a low pin above its summary", async () => {
+  await renderMap({ state: { games: [createGame({ lat: 45.717 })] } });
+
+  await pressControl("button", /^Game at/);
+
+  expect(getMapCamera().center.lat).toBeLessThan(LYON.lat);
+});
+
 it("lists all 40 tournaments of one pitch behind one pin", async () => {
   const tournaments = Array.from({ length: 40 }, (_, index) => ({
     ...tournament,
