@@ -19,8 +19,18 @@ export function DeletionForm({ displayName, isDeleting, onConfirm }: DeletionFor
   const { t } = useTranslation(["account", "common"]);
   const isOnline = useIsOnline();
   const [typedText, setTypedText] = useState("");
+  // The field is pinned with the button that it unlocks, so that both stay above the keyboard.
   const footer = (
     <>
+      <TextField
+        label={t("deletion.confirmationLabel")}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
       {!isOnline && <Notice icon="cloud-offline-outline" message={t("common:offline.actionDisabled")} />}
       <Button
         variant="danger"
@@ -40,16 +50,6 @@ export function DeletionForm({ displayName, isDeleting, onConfirm }: DeletionFor
         message={t("deletion.warningMessage", { name: displayName })}
       />
       <DeletionConsequences />
-      <TextField
-        label={t("deletion.confirmationLabel")}
-        hint={t("deletion.confirmationHint")}
-        value={typedText}
-        onChangeText={setTypedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function WelcomeLayout({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   column: { flex: 1 },
-  wideColumn: { justifyContent: "center", maxWidth: 480, marginHorizontal: "auto" },
+  wideColumn: { justifyContent: "center", maxWidth: 430, marginHorizontal: "auto" },
   wideScroll: { flexGrow: 0 },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm }

@@ -53,7 +53,6 @@ export const account = {
       device: "Your saved places and settings stay on this device."
     },
     confirmationLabel: "Type DELETE to confirm",
-    confirmationHint: "The button unlocks once you have typed the word.",
     submit: "Delete my account",
     signedOutTitle: "Sign in to delete your account",
     signedOutMessage: "Use the same Apple or Google account as in the app.",

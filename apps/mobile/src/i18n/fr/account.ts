@@ -56,7 +56,6 @@ export const account: typeof english = {
       device: "Vos lieux enregistrés et vos réglages restent sur cet appareil."
     },
     confirmationLabel: "Saisissez SUPPRIMER pour confirmer",
-    confirmationHint: "Le bouton s’active une fois le mot saisi.",
     submit: "Supprimer mon compte",
     signedOutTitle: "Connectez-vous pour supprimer votre compte",
     signedOutMessage: "Utilisez le même compte Apple ou Google que dans l’application.",
