@@ -73,3 +73,9 @@ jest.mock("expo-audio", () => ({
     release: jest.fn()
   }))
 }));
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() }
+}));
