@@ -5,7 +5,8 @@ from cochonnet.core.middleware import MAX_BODY_BYTES, MAX_MULTIPART_BODY_BYTES
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
-async def generate_endless_body():
+async def generate_endless_body(prefix=b""):
+    yield prefix
     while True:
         yield b" " * 1024
 
@@ -36,5 +37,14 @@ async def test_multipart_body_is_limited(client, user):
     files = {"poster": ("poster.jpg", bytes(MAX_MULTIPART_BODY_BYTES))}
 
     response = await client.post("/tournaments", files=files, headers=user.headers)
+
+    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+
+
+async def test_chunked_multipart_body_is_refused_once_it_passes_the_limit(client, user):
+    part_header = b'--boundary\r\nContent-Disposition: form-data; name="poster"; filename="a.jpg"\r\n\r\n'
+    headers = user.headers | {"Content-Type": "multipart/form-data; boundary=boundary"}
+
+    response = await client.post("/tournaments", content=generate_endless_body(part_header), headers=headers)
 
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
