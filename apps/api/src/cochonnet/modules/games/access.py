@@ -14,7 +14,7 @@ from cochonnet.modules.games.errors import (
     NotOrganizerError,
 )
 from cochonnet.modules.games.models import Game
-from cochonnet.modules.users.block_repository import has_block
+from cochonnet.modules.users.block_repository import has_block_between
 
 
 async def lock_game(session: AsyncSession, game_id: str) -> Game:
@@ -34,10 +34,7 @@ async def lock_organized_game(session: AsyncSession, game_id: str, *, user_id: U
 async def lock_joinable_game(session: AsyncSession, game_id: str, *, user_id: UUID) -> Game:
     game = await lock_game(session, game_id)
     require_scheduled(game)
-    if game.organizer_id and (
-        await has_block(session, blocker_id=game.organizer_id, blocked_id=user_id)
-        or await has_block(session, blocker_id=user_id, blocked_id=game.organizer_id)
-    ):
+    if game.organizer_id and await has_block_between(session, game.organizer_id, user_id):
         raise GameUnavailableError
     return game
 
