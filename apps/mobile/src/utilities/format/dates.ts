@@ -78,8 +78,8 @@ export function formatCountdown(start: ZonedStart, now = new Date()): string | n
   const minuteCount = differenceInMinutes(start.startAt, now, { roundingMethod: "ceil" });
   if (minuteCount <= 0) return null;
   if (minuteCount < 60) return t("date.inMinutes", { count: minuteCount });
-  if (minuteCount < 24 * 60) return t("date.inHours", { count: Math.round(minuteCount / 60) });
-  return t("date.inDays", { count: Math.max(1, countDaysUntil(start, now)) });
+  if (minuteCount < 48 * 60) return t("date.inHours", { count: Math.round(minuteCount / 60) });
+  return t("date.inDays", { count: countDaysUntil(start, now) });
 }
 
 /** "Local time at the pitch (UTC+7)", or null when the device shows the same time. */

@@ -23,6 +23,7 @@ it.each([
   ["2027-06-01T12:59:00Z", null],
   ["2027-06-01T13:01:00Z", "In 1 minute"],
   ["2027-06-01T16:00:00Z", "In 3 hours"],
+  ["2027-06-02T16:00:00Z", "In 27 hours"],
   ["2027-06-13T08:00:00Z", "In 12 days"]
 ])("counts down to %s as %s", (startAt, expectedText) => {
   expect(formatCountdown(inParis(startAt), SAMPLE_NOW)).toBe(expectedText);
