@@ -16,6 +16,7 @@ from reliability.fault_checks import (
     check_redis_broker,
     check_worker_kill,
 )
+from reliability.hang_check import check_database_hang
 from reliability.results import Result
 from reliability.wheel_check import PROJECT_DIRECTORY, check_wheel
 
@@ -26,6 +27,7 @@ class CheckName(StrEnum):
     API_KILL = "api-kill"
     WORKER_KILL = "worker-kill"
     DATABASE_RESTART = "database-restart"
+    DATABASE_HANG = "database-hang"
     REDIS_BROKER = "redis-broker"
     WHEEL = "wheel"
 
@@ -59,6 +61,7 @@ def run_checks(
         CheckName.API_KILL: check_api_kill,
         CheckName.WORKER_KILL: check_worker_kill,
         CheckName.DATABASE_RESTART: check_database_restart,
+        CheckName.DATABASE_HANG: check_database_hang,
         CheckName.REDIS_BROKER: check_redis_broker,
         CheckName.WHEEL: partial(check_wheel, web_app_directory=web_app_directory),
     }

@@ -29,6 +29,7 @@ async def api_urls(settings, tmp_path_factory):
         settings.database_url,
         SECRET_KEY=settings.secret_key.get_secret_value(),
         DATABASE_TIMEOUT_SECONDS=str(WAIT_TIMEOUT_SECONDS),
+        DATABASE_STATEMENT_TIMEOUT_SECONDS=str(WAIT_TIMEOUT_SECONDS),
         **{name: value for name, value in os.environ.items() if name.startswith("PG")},
     )
     directory = tmp_path_factory.mktemp("api")

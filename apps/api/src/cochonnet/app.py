@@ -40,7 +40,9 @@ def create_app(settings: Settings, identity_services: IdentityServices) -> FastA
     )
     app.state.settings = settings
     app.state.identity_services = identity_services
-    app.state.database = Database(settings)
+    app.state.database = Database(
+        settings, statement_timeout_seconds=settings.database_statement_timeout_seconds
+    )
     for router in ROUTERS:
         app.include_router(router)
     install_web_app(app, settings)

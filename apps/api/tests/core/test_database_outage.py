@@ -39,3 +39,14 @@ async def test_service_resumes_after_its_connections_are_terminated(
     status_codes = [(await client.get(path, headers=user.headers)).status_code for _ in range(2)]
 
     assert status_codes == [503, 200]
+
+
+@pytest.mark.parametrize("path", ["/games?bounds=u05kq", "/game/unknown"])
+async def test_statement_that_gets_no_answer_returns_503(create_client, database, path):
+    client = await create_client(database_statement_timeout_seconds=0.1)
+
+    async with database.engine.begin() as locking_connection:
+        await locking_connection.execute(text("LOCK TABLE games"))
+        response = await client.get(path)
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

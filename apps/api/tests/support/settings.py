@@ -8,6 +8,7 @@ FROZEN_TIME = datetime(2027, 3, 1, 9, 0, tzinfo=UTC)
 DEFAULT_SETTINGS = {
     "database_url": "postgresql://127.0.0.1/unused",
     "database_timeout_seconds": 60,
+    "database_statement_timeout_seconds": 60,
     "secret_key": "tests-only-0123456789abcdefghijklmn",
     "public_url": "https://cochonnet.example",
     "google_client_ids": ["google-web-client", "google-ios-client"],

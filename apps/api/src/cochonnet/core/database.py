@@ -22,8 +22,9 @@ def replace_url_driver(database_url: str, driver_name: str) -> str:
 class Database:
     """Two lazily connected pools: one for transactions, one for single statements."""
 
-    def __init__(self, settings: DatabaseSettings) -> None:
+    def __init__(self, settings: DatabaseSettings, *, statement_timeout_seconds: float | None = None) -> None:
         self._settings = settings
+        self._statement_timeout_seconds = statement_timeout_seconds
         self.engine = self._create_engine()
         self.autocommit_engine = self._create_engine(isolation_level="AUTOCOMMIT", pool_reset_on_return=None)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
@@ -34,6 +35,8 @@ class Database:
             return await asyncpg.connect(
                 replace_url_driver(self._settings.database_url, "postgresql"),
                 timeout=self._settings.database_timeout_seconds,
+                # Enforced by the client, so that a connection that went silent leaves the pool.
+                command_timeout=self._statement_timeout_seconds,
                 # JIT compilation costs more than it saves on queries of a few milliseconds.
                 server_settings={"jit": "off", "timezone": "UTC"},
             )

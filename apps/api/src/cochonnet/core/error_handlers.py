@@ -105,5 +105,5 @@ def _is_transient_failure(exception: BaseException | None) -> bool:
         return exception.connection_invalidated or _is_transient_failure(exception.orig)
     sqlstate = getattr(exception, "sqlstate", None) or ""
     return sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES) or isinstance(
-        exception, ConnectionError | PoolTimeoutError
+        exception, ConnectionError | TimeoutError | PoolTimeoutError
     )

@@ -60,6 +60,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: Annotated[SecretStr, AfterValidator(reject_weak_secret)]
+    database_statement_timeout_seconds: float = Field(default=10, gt=0)
     host: str = "127.0.0.1"
     port: int = 8000
     public_url: Origin
