@@ -18,6 +18,13 @@ async function startEditingNotes(page: Page) {
   await page.getByRole("textbox", { name: "Notes" }).fill("By the fountain");
 }
 
+/** Unlike `page.goBack`, does not wait for a navigation that the page may cancel. */
+async function pressBrowserBack(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await devTools.send("Page.getNavigationHistory");
+  await devTools.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1]?.id ?? 0 });
+}
+
 test("the organizer changes the time and the notes", async ({ page }) => {
   await startEditingNotes(page);
   await page.getByLabel("Time", { exact: true }).fill("19:30");
@@ -41,7 +48,7 @@ test("the X leaves a changed form only after Discard", async ({ page }) => {
 test("the browser's Back keeps a changed form after Keep editing", async ({ page }) => {
   await startEditingNotes(page);
 
-  await page.goBack();
+  await pressBrowserBack(page);
   await page.getByRole("button", { name: "Keep editing" }).click();
 
   await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("By the fountain");

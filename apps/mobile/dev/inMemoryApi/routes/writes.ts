@@ -9,7 +9,9 @@ import { findTournament } from "./tournaments";
 const NUMBER_PARTS = ["lat", "lng", "entryFee"];
 
 async function readTournamentFields(request: Request): Promise<Partial<TournamentDetail>> {
-  const { poster, removePoster, licenceRequired, ...parts } = Object.fromEntries(await request.formData());
+  // React Native's FormData type lacks the iterator that the class has at run time.
+  const formData = (await request.formData()) as unknown as Iterable<[string, string | Blob]>;
+  const { poster, removePoster, licenceRequired, ...parts } = Object.fromEntries(formData);
   const entries = Object.entries(parts).map(([name, value]) => [
     name,
     NUMBER_PARTS.includes(name) ? Number(value) : value

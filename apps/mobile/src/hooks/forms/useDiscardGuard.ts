@@ -4,7 +4,7 @@ import { useRef } from "react";
 
 import { useSheet } from "@/components/ui";
 
-import { useUnloadWarning } from "./useUnloadWarning";
+import { useBrowserExitGuard } from "./useBrowserExitGuard";
 
 /**
  * Holds back every way of leaving the screen (the X, Android's back button, the iOS swipe, the browser's
@@ -15,7 +15,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
   const sheet = useSheet();
   const preventedAction = useRef<NavigationAction | null>(null);
 
-  useUnloadWarning(hasUnsavedChanges);
+  useBrowserExitGuard(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     preventedAction.current = data.action;
     sheet.open();

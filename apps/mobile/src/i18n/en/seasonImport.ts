@@ -52,6 +52,7 @@ export const seasonImport = {
   problems: {
     missing: "this cell is empty.",
     ambiguous: "“{{value}}” can be read in two ways.",
+    ambiguousDate: "in “{{value}}”, the day and the month look swapped. Spell out the month.",
     too_long: "this text is too long.",
     year_missing: "“{{value}}” has no year.",
     weekday_mismatch: "in “{{value}}”, the weekday does not match the date.",

@@ -55,6 +55,8 @@ export const seasonImport: typeof english = {
   problems: {
     missing: "cette case est vide.",
     ambiguous: "«\u00a0{{value}}\u00a0» peut se lire de deux façons.",
+    ambiguousDate:
+      "dans «\u00a0{{value}}\u00a0», le jour et le mois semblent inversés. Écrivez le mois en lettres.",
     too_long: "ce texte est trop long.",
     year_missing: "il manque l’année dans «\u00a0{{value}}\u00a0».",
     weekday_mismatch: "dans «\u00a0{{value}}\u00a0», le jour de la semaine ne correspond pas à la date.",

@@ -21,12 +21,18 @@ export function describeSeasonRefusal(error: ApiError): FieldMessage[] {
   return [{ name: "file", message: t(`seasonImport:fileErrors.${error.code}`, { columns }) }];
 }
 
+function describeCell(column: Schemas["Column"], { code, value }: Schemas["SeasonProblem"]): string {
+  if (code === "invalid") return t(`seasonImport:invalidValues.${column}`, { value });
+  if (code === "ambiguous" && column === "date") return t("seasonImport:problems.ambiguousDate", { value });
+  return t(`seasonImport:problems.${code}`, { value });
+}
+
 /** "Date: “31/06/2027” is not a valid date." */
-export function describeRowProblem({ column, code, value }: Schemas["SeasonProblem"]): string {
+export function describeRowProblem(problem: Schemas["SeasonProblem"]): string {
+  const { column } = problem;
   if (column === null) return t("seasonImport:problems.extra_cells");
-  const message =
-    code === "invalid"
-      ? t(`seasonImport:invalidValues.${column}`, { value })
-      : t(`seasonImport:problems.${code}`, { value });
-  return t("seasonImport:problem", { column: getColumnTitle(column), message });
+  return t("seasonImport:problem", {
+    column: getColumnTitle(column),
+    message: describeCell(column, problem)
+  });
 }
