@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useDeleteAccount } from "@/api/account";
 import { BackToMapState } from "@/components/account/BackToMapState";
 import { DeletionForm } from "@/components/account/DeletionForm";
 import { EmptyState, Screen } from "@/components/ui";
+import { useDeleteAccount } from "@/hooks/account/useAccountMutations";
 import { useSessionUser } from "@/stores/sessionStore";
 import { goBack } from "@/utilities/navigation/goBack";
 

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useUpdateDisplayName } from "@/api/account";
 import { getErrorMessage } from "@/api/getErrorMessage";
 import { Button, Notice, TextField } from "@/components/ui";
+import { useUpdateDisplayName } from "@/hooks/account/useAccountMutations";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import {
   DISPLAY_NAME_LENGTH,

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useSignOut } from "@/api/account";
 import { Card, ConfirmSheet, ListRow, Section, useSheet } from "@/components/ui";
+import { useSignOut } from "@/hooks/account/useAccountMutations";
 
 export function SessionSection() {
   const { t } = useTranslation("account");

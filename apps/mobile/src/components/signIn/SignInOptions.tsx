@@ -3,10 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { createNonceQuery, useSignIn } from "@/api/account";
+import { createNonceQuery } from "@/api/account";
 import { ApiError } from "@/api/errors";
 import { getErrorMessage } from "@/api/getErrorMessage";
 import { Notice, Skeleton, SkeletonGroup, Text } from "@/components/ui";
+import { useSignIn } from "@/hooks/account/useAccountMutations";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/providers/ServicesProvider";
 import { createStyles, radius, spacing, touchTarget, useTheme } from "@/theme";
