@@ -23,6 +23,7 @@ pytest_plugins = [
     "tests.support.users",
     "tests.support.outbox",
     "tests.support.worker",
+    "tests.support.live_events",
     "tests.support.games",
     "tests.support.tournaments",
     "tests.support.seasons",

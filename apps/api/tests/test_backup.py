@@ -44,6 +44,7 @@ async def account_rows(client, db_session, user, other_user, register_device):
 @pytest.fixture
 async def game_id(games, tournaments, organizer, user, account_rows, world_places):
     """Fill every table, and return the id of a game that user has joined."""
+    await games.remove_player(await games.create(organizer, players=[user]), organizer, user)
     game_id = await games.create(organizer, players=[user])
     await games.update(game_id, organizer, startAt=format_time(days=2))
     tournament_id = await tournaments.create(organizer, followers=[user], poster=encode_image())

@@ -8,7 +8,8 @@ from pydantic import StringConstraints
 STORED_GEOHASH_LENGTH = 9
 # A cell of 5 characters is about 5 km wide. A longer one would reveal the caller's position.
 MAX_CELL_LENGTH = 5
-CELL_PATTERN = f"[0-9b-hjkmnp-z]{{1,{MAX_CELL_LENGTH}}}"
+CHARACTER_PATTERN = "[0-9b-hjkmnp-z]"
+CELL_PATTERN = f"{CHARACTER_PATTERN}{{1,{MAX_CELL_LENGTH}}}"
 
 GeohashCell = Annotated[str, StringConstraints(pattern=f"^{CELL_PATTERN}$")]
 

@@ -7,6 +7,6 @@ IdempotencyKey = Annotated[
     Header(
         alias="Idempotency-Key",
         pattern=r"^[!-~]{1,128}$",
-        description="A retry with the same key returns the item that the first request created.",
+        description="A retry with the same key applies its values to the item that the key created.",
     ),
 ]

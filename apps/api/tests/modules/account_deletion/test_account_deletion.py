@@ -16,6 +16,7 @@ async def active_user(client, create_user, other_user, games, tournaments, regis
     await games.create(user, players=[other_user], notes="Ask for Escartefigue")
     joined_game_id = await games.create(other_user, players=[user])
     await games.update(joined_game_id, other_user, pitchName="Parc", lat=45.77)
+    await games.remove_player(await games.create(other_user, players=[user]), other_user, user)
     await games.create(other_user, players=[blocked_user], waiting=[user], totalPlayers=2)
     await tournaments.create(
         user, followers=[other_user], poster=encode_image(), organizerPhone="06 39 98 77 77"

@@ -89,9 +89,10 @@ async def test_removed_player_keeps_the_game_until_seen(games, organizer, user, 
     assert await list_marks(user) == []
 
 
-async def test_joining_again_clears_the_removal(games, organizer, user, list_marks):
+async def test_joining_after_an_unblock_clears_the_removal(client, games, organizer, user, list_marks):
     game_id = await games.create(organizer, players=[user])
-    await games.remove_player(game_id, organizer, user)
+    await client.put(f"/me/blocks/{user.id}", headers=organizer.headers)
+    await client.delete(f"/me/blocks/{user.id}", headers=organizer.headers)
 
     await games.join(game_id, user)
 

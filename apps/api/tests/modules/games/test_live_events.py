@@ -1,11 +1,6 @@
-import asyncio
-import json
-
 import pytest
 
-from cochonnet.modules.live_events.repository import CHANNEL
 from tests.support.games import GamesApi
-from tests.support.servers import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -14,17 +9,8 @@ async def game_id(games, organizer, user):
 
 
 @pytest.fixture
-async def receive_event(database, game_id):
-    """Return the next event published after game_id was created."""
-    payloads = asyncio.Queue()
-    connection = await database.connect_driver()
-    await connection.add_listener(CHANNEL, lambda *arguments: payloads.put_nowait(arguments[-1]))
-
-    async def receive():
-        return json.loads(await asyncio.wait_for(payloads.get(), WAIT_TIMEOUT_SECONDS))
-
-    yield receive
-    await connection.close()
+async def receive_event(listen_to_events, game_id):
+    return await listen_to_events()
 
 
 async def test_post_publishes_the_game(games, organizer, receive_event):

@@ -1,4 +1,6 @@
-from tests.support.games import get_refusal, list_player_names
+import pytest
+
+from tests.support.games import GamesApi, get_refusal, list_player_names
 
 
 async def test_organizer_removes_a_player_with_their_guests(games, organizer, user):
@@ -34,3 +36,21 @@ async def test_organizer_cannot_remove_themselves(games, organizer):
     response = await games.remove_player(game_id, organizer, organizer)
 
     assert get_refusal(response) == (409, "organizer_cannot_leave")
+
+
+@pytest.mark.parametrize("send_request", [GamesApi.join, GamesApi.join_waitlist])
+async def test_removed_player_cannot_join_again(games, organizer, user, send_request):
+    game_id = await games.create(organizer, players=[user])
+    await games.remove_player(game_id, organizer, user)
+
+    response = await send_request(games, game_id, user)
+
+    assert get_refusal(response) == (403, "game_unavailable")
+
+
+async def test_removed_player_can_join_another_game_of_the_organizer(games, organizer, user):
+    await games.remove_player(await games.create(organizer, players=[user]), organizer, user)
+
+    response = await games.join(await games.create(organizer), user)
+
+    assert response.json()["role"] == "joined"

@@ -52,3 +52,14 @@ async def test_organizer_of_a_hidden_game_can_delete_their_account(client, games
     response = await client.delete("/me", headers=organizer.headers)
 
     assert response.status_code == 204
+
+
+async def test_deletion_sends_no_push_that_names_a_hidden_game(
+    client, games, organizer, user, hide_game, register_device, list_queued_pushes
+):
+    await hide_game(await games.create(organizer, players=[user]))
+    await register_device(user)
+
+    await client.delete("/me", headers=organizer.headers)
+
+    assert await list_queued_pushes() == []

@@ -38,6 +38,14 @@ async def test_moving_the_pitch_abroad_updates_zone_and_currency(tournaments, us
     assert (response.json()["timeZone"], response.json()["currency"]) == ("Asia/Bangkok", "THB")
 
 
+async def test_moving_the_pitch_within_its_country_keeps_a_chosen_currency(tournaments, user):
+    tournament_id = await tournaments.create(user, currency="CHF")
+
+    response = await tournaments.update(tournament_id, user, lat=45.77)
+
+    assert response.json()["currency"] == "CHF"
+
+
 async def test_edit_checks_the_stored_fee_against_a_new_currency(tournaments, user):
     tournament_id = await tournaments.create(user, entryFee="1000", currency="JPY")
 

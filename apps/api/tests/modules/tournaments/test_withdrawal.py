@@ -42,3 +42,14 @@ async def test_account_deletion_removes_the_follow(client, tournaments, user, ot
 
     detail = await tournaments.get_detail(tournament_id)
     assert (detail["status"], detail["followerCount"]) == ("scheduled", 0)
+
+
+async def test_account_deletion_sends_no_push_that_names_a_hidden_tournament(
+    client, tournaments, user, other_user, set_tournament_flags, register_device, list_queued_pushes
+):
+    await register_device(other_user)
+    await set_tournament_flags(await tournaments.create(user, followers=[other_user]), is_hidden=True)
+
+    await client.delete("/me", headers=user.headers)
+
+    assert await list_queued_pushes() == []

@@ -4,11 +4,11 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from cochonnet.core.cursor import Cursor
+from cochonnet.core.item_fields import ItemKind
 from cochonnet.core.item_id import ItemId
 from cochonnet.core.schemas import Schema
 from cochonnet.modules.change_marks.models import ChangeKind
 from cochonnet.modules.games.schemas import GameDetail
-from cochonnet.modules.live_events.schemas import ItemKind
 from cochonnet.modules.tournaments.schemas import TournamentDetail
 
 MAX_SEEN_ITEMS = 500

@@ -14,7 +14,7 @@ class NotOrganizerError(ApiError):
 
 
 class GameUnavailableError(ApiError):
-    """One of the user and the organizer has blocked the other. The response does not say so."""
+    """The organizer removed the user, or one has blocked the other. The response does not say which."""
 
     status_code = 403
     code = "game_unavailable"

@@ -33,6 +33,19 @@ class Participant(Base):
     guest_count: Mapped[int] = mapped_column(server_default="0")
 
 
+class GameRemoval(Base):
+    """A user whom the organizer removed, and who cannot join this game again."""
+
+    __tablename__ = "game_removals"
+
+    game_id: Mapped[str] = mapped_column(
+        Text(collation="C"), ForeignKey("games.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
 class Game(Base):
     __tablename__ = "games"
     __table_args__ = (

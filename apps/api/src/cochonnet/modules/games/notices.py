@@ -23,7 +23,7 @@ async def notify_users(
     session: AsyncSession, game: Game, *, user_ids: Collection[UUID], changes: Sequence[ChangeKind]
 ) -> None:
     """Mark `changes` in the users' agendas, and queue one push that describes the first change."""
-    if not changes:
+    if not changes or game.is_hidden:
         return
     await add_change_marks(session, item_kind="game", item_id=game.id, user_ids=user_ids, changes=changes)
     notice = Notice(

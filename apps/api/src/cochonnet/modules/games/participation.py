@@ -10,6 +10,7 @@ from cochonnet.modules.games import access, seating
 from cochonnet.modules.games.changes import track_changes
 from cochonnet.modules.games.models import Game
 from cochonnet.modules.games.notices import notify_users
+from cochonnet.modules.games.removal_repository import add_removal
 
 
 async def join_game(session: AsyncSession, game_id: str, *, user_id: UUID) -> None:
@@ -44,14 +45,17 @@ async def set_guest_count(session: AsyncSession, game_id: str, *, user_id: UUID,
 async def remove_player(session: AsyncSession, game_id: str, *, user_id: UUID, player_id: UUID) -> None:
     game = await access.lock_organized_game(session, game_id, user_id=user_id)
     access.require_scheduled(game)
-    await remove_and_notify(session, game, player_id)
+    if await remove_and_notify(session, game, player_id):
+        await add_removal(session, game_id=game.id, user_id=player_id)
 
 
-async def remove_and_notify(session: AsyncSession, game: Game, player_id: UUID) -> None:
+async def remove_and_notify(session: AsyncSession, game: Game, player_id: UUID) -> bool:
+    """Return whether the user was in the game."""
     async with track_changes(session, game):
         was_removed = seating.remove_participant(game, player_id)
     if was_removed:
         await notify_users(session, game, user_ids=[player_id], changes=[ChangeKind.REMOVED])
+    return was_removed
 
 
 async def _clear_marks(session: AsyncSession, game: Game, user_id: UUID) -> None:

@@ -55,6 +55,6 @@ async def set_guest_count(
 async def remove_player(
     game_id: ItemId, player_id: UUID, user: CurrentUser, session: DbSession
 ) -> GameDetail:
-    """Remove a player and their guests, and notify the player, who can join again unless blocked."""
+    """Remove a player and their guests, and notify the player, who cannot join this game again."""
     await participation.remove_player(session, game_id, user_id=user.id, player_id=player_id)
     return await get_game_detail(session, game_id, viewer_id=user.id)

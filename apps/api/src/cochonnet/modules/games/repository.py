@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import ARRAY, Text, any_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -19,6 +19,10 @@ _locked_games = (
     select(Game).order_by(Game.id).with_for_update(key_share=True).options(selectinload(Game.participants))
 )
 _locked_game = _locked_games.where(Game.id == bindparam("game_id"), ~Game.is_hidden)
+_locked_games_by_keys = _locked_games.where(
+    Game.organizer_id == bindparam("organizer_id"),
+    Game.idempotency_key == any_(bindparam("keys", type_=ARRAY(Text))),
+)
 _locked_user_games = _locked_games.where(
     Game.id.in_(select(Participant.game_id).where(Participant.user_id == bindparam("user_id")))
 )
@@ -29,10 +33,11 @@ async def add_games(session: AsyncSession, games: Sequence[Game]) -> None:
     await session.flush()
 
 
-async def find_game_id(session: AsyncSession, *, organizer_id: UUID, idempotency_key: str) -> str | None:
-    return await session.scalar(
-        select(Game.id).where(Game.organizer_id == organizer_id, Game.idempotency_key == idempotency_key)
-    )
+async def lock_games_by_keys(
+    session: AsyncSession, *, organizer_id: UUID, idempotency_keys: Sequence[str | None]
+) -> Sequence[Game]:
+    parameters = {"organizer_id": organizer_id, "keys": idempotency_keys}
+    return (await session.scalars(_locked_games_by_keys, parameters)).all()
 
 
 async def lock_game(session: AsyncSession, game_id: str) -> Game | None:

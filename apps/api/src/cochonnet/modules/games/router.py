@@ -6,7 +6,7 @@ from cochonnet.core.dependencies import DbSession, ReadConnection
 from cochonnet.core.errors import UnauthorizedError, describe_errors
 from cochonnet.core.idempotency import IdempotencyKey
 from cochonnet.core.item_id import ItemId
-from cochonnet.modules.games import participation_router, posting, service
+from cochonnet.modules.games import editing, participation_router, posting, service
 from cochonnet.modules.games.errors import GameCancelledError, GameNotFoundError, NotOrganizerError
 from cochonnet.modules.games.map_service import query_game_map
 from cochonnet.modules.games.participation_router import CHANGE_ERRORS
@@ -19,7 +19,7 @@ from cochonnet.modules.games.schemas import (
     GameUpdate,
 )
 from cochonnet.modules.map_query.dependencies import AppClusterCache, provide_cluster_cache
-from cochonnet.modules.users.dependencies import WRITE_ERRORS, CurrentUser, OptionalUser, OptionalUserId
+from cochonnet.modules.users.dependencies import CurrentUser, OptionalUser, OptionalUserId
 
 router = APIRouter(tags=["games"], lifespan=provide_cluster_cache)
 
@@ -36,7 +36,7 @@ async def list_games(
     return Response(body, media_type="application/json")
 
 
-@router.post("/games", status_code=201, responses=describe_errors(*WRITE_ERRORS))
+@router.post("/games", status_code=201, responses=describe_errors(*CHANGE_ERRORS, GameCancelledError))
 async def create_game(
     draft: GameCreate, user: CurrentUser, session: DbSession, idempotency_key: IdempotencyKey = None
 ) -> GameDetail:
@@ -56,7 +56,7 @@ async def get_game(game_id: ItemId, viewer: OptionalUser, session: DbSession) ->
 async def update_game(
     game_id: ItemId, update: GameUpdate, user: CurrentUser, session: DbSession
 ) -> GameDetail:
-    await service.update_game(session, game_id, update, user_id=user.id)
+    await editing.update_game(session, game_id, update, user_id=user.id)
     return await service.get_game_detail(session, game_id, viewer_id=user.id)
 
 
@@ -65,7 +65,7 @@ async def cancel_game(
     game_id: ItemId, user: CurrentUser, session: DbSession, cancellation: GameCancellation | None = None
 ) -> GameDetail:
     reason = cancellation.reason if cancellation else None
-    await service.cancel_game(session, game_id, user_id=user.id, reason=reason)
+    await editing.cancel_game(session, game_id, user_id=user.id, reason=reason)
     return await service.get_game_detail(session, game_id, viewer_id=user.id)
 
 

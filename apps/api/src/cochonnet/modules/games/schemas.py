@@ -3,26 +3,26 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
+from cochonnet.core.item_fields import (
+    MAX_PITCH_NAME_LENGTH,
+    Address,
+    CancelReason,
+    PitchLatitude,
+    PitchLongitude,
+)
 from cochonnet.core.play_format import PlayFormat
-from cochonnet.core.schemas import MULTI_LINE, SINGLE_LINE, Latitude, Longitude, Schema, Timestamp
+from cochonnet.core.schemas import MULTI_LINE, SINGLE_LINE, Schema, Timestamp
 from cochonnet.modules.map_query.schemas import MapQuery, MapResult
 
 MAX_TOTAL_PLAYERS = 24
 MAX_WEEK_COUNT = 12
 
-# 6 decimals locate a pitch to 11 cm; more would only inflate map responses.
-ROUNDED = AfterValidator(lambda degrees: round(degrees, 6))
-
-PitchName = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE]
-Address = Annotated[str, Field(max_length=200), SINGLE_LINE]
-PitchLatitude = Annotated[Latitude, ROUNDED]
-PitchLongitude = Annotated[Longitude, ROUNDED]
+PitchName = Annotated[str, Field(min_length=1, max_length=MAX_PITCH_NAME_LENGTH), SINGLE_LINE]
 TotalPlayers = Annotated[int, Field(ge=2, le=MAX_TOTAL_PLAYERS)]
 GuestCount = Annotated[int, Field(ge=0, le=MAX_TOTAL_PLAYERS - 1)]
 Notes = Annotated[str, Field(max_length=300), MULTI_LINE]
-CancelReason = Annotated[str, Field(max_length=200), SINGLE_LINE]
 
 
 class GameStatus(StrEnum):

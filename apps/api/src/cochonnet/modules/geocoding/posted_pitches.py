@@ -1,9 +1,12 @@
 """Makes the pitches of posted games and tournaments searchable."""
 
+from typing import Protocol
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.core.geohash import encode_geohash
 from cochonnet.modules.geocoding import index_repository
+from cochonnet.modules.geocoding.distance import Located
 from cochonnet.modules.geocoding.records import (
     POSTED_SOURCE,
     PlaceKind,
@@ -18,10 +21,17 @@ from cochonnet.modules.geocoding.service import find_pitch_town
 POSTED_CELL_LENGTH = 7
 
 
-async def index_posted_pitch(
-    session: AsyncSession, *, name: str, address: str, lat: float, lng: float
-) -> None:
-    """Add the pitch to the search index, unless `name` is empty. Searches show it while an item uses it."""
+class PostedItem(Located, Protocol):
+    @property
+    def pitch_name(self) -> str: ...
+
+    @property
+    def address(self) -> str: ...
+
+
+async def index_posted_pitch(session: AsyncSession, item: PostedItem) -> None:
+    """Add the item's pitch to the search index, if it has a name. Searches show it while an item uses it."""
+    name, address, lat, lng = item.pitch_name, item.address, item.lat, item.lng
     if not name:
         return
     town = await find_pitch_town(session, Point(lat, lng))

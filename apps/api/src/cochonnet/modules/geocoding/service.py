@@ -68,7 +68,7 @@ async def _list_nearby_towns(session: AsyncSession, point: Point) -> list[PlaceR
 
 def _build_nearby_town(town: PlaceRecord) -> NearbyTown:
     return NearbyTown(
-        name=town.name,
+        name=get_postal_name(town.name),
         address=format_address(town),
         region=town.region,
         country_code=town.country_code,

@@ -5,20 +5,20 @@ from typing import Annotated, Literal
 from pydantic import Field
 from pydantic.json_schema import JsonSchemaMode
 
+from cochonnet.core.geohash import GeohashCell
+from cochonnet.core.item_fields import ItemKind
 from cochonnet.core.schemas import Schema
 
 MAX_SUBSCRIBED_CELLS = 64
 MAX_SUBSCRIBED_IDS = 500
 
-ItemKind = Literal["game", "tournament"]
-SubscribedCell = Annotated[str, Field(pattern=r"^[0-9b-hjkmnp-z]{1,5}$")]
 SubscribedId = Annotated[str, Field(max_length=64)]
 
 
 class LiveSubscription(Schema):
     """Client to server. Replaces the socket's previous subscription."""
 
-    cells: list[SubscribedCell] = Field(default=[], max_length=MAX_SUBSCRIBED_CELLS)
+    cells: list[GeohashCell] = Field(default=[], max_length=MAX_SUBSCRIBED_CELLS)
     game_ids: list[SubscribedId] = Field(default=[], max_length=MAX_SUBSCRIBED_IDS)
     tournament_ids: list[SubscribedId] = Field(default=[], max_length=MAX_SUBSCRIBED_IDS)
 

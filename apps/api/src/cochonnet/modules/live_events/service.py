@@ -1,13 +1,12 @@
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cochonnet.core.geohash import MAX_CELL_LENGTH
+from cochonnet.core.item_fields import ItemKind
 from cochonnet.modules.live_events import repository
-from cochonnet.modules.live_events.schemas import ItemKind, LiveChangeEvent
-
-CELL_LENGTH = 5
+from cochonnet.modules.live_events.schemas import LiveChangeEvent
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -15,7 +14,7 @@ class ItemChange:
     """geohashes holds the geohash of the pitch, and the previous one when the item moved."""
 
     kind: ItemKind
-    item_id: UUID | str
+    item_id: str
     geohashes: Collection[str]
 
 
@@ -27,5 +26,5 @@ async def publish_changes(session: AsyncSession, changes: Iterable[ItemChange]) 
 
 
 def _build_event(change: ItemChange) -> LiveChangeEvent:
-    cells = sorted({geohash[:CELL_LENGTH] for geohash in change.geohashes})
-    return LiveChangeEvent(type=change.kind, id=str(change.item_id), cells=cells)
+    cells = sorted({geohash[:MAX_CELL_LENGTH] for geohash in change.geohashes})
+    return LiveChangeEvent(type=change.kind, id=change.item_id, cells=cells)

@@ -8,5 +8,5 @@ from cochonnet.modules.search import pitch_usage_repository
 async def sync_posted_pitches(session: AsyncSession) -> None:
     """Delete the posted pitches that no upcoming item uses, and index those of items loaded in bulk."""
     await delete_posted_places(session, await pitch_usage_repository.list_unused_pitch_ids(session))
-    for name, address, lat, lng in await pitch_usage_repository.list_unindexed_pitches(session):
-        await index_posted_pitch(session, name=name, address=address, lat=lat, lng=lng)
+    for item in await pitch_usage_repository.list_unindexed_pitches(session):
+        await index_posted_pitch(session, item)

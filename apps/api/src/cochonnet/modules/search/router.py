@@ -4,12 +4,12 @@ from fastapi import APIRouter, Query
 
 from cochonnet.core.accept_language import PreferredLanguage
 from cochonnet.core.dependencies import ReadConnection
-from cochonnet.core.geohash import GeohashCell
+from cochonnet.core.geohash import CHARACTER_PATTERN, MAX_CELL_LENGTH, GeohashCell
 from cochonnet.core.schemas import SINGLE_LINE
 from cochonnet.modules.search import service
 from cochonnet.modules.search.schemas import GeocodeResponse, KnownPitchesResponse
 
-_PITCH_CELL = "[0-9b-hjkmnp-z]{4,5}"
+_PITCH_CELL = f"{CHARACTER_PATTERN}{{4,{MAX_CELL_LENGTH}}}"
 
 SearchText = Annotated[str, Query(min_length=1, max_length=200), SINGLE_LINE]
 PitchCells = Annotated[

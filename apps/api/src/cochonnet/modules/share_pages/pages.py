@@ -1,15 +1,14 @@
 """What each shared page shows: its link preview, and the values that its template needs."""
 
 from dataclasses import dataclass, field
-from typing import Any, Literal
+from typing import Any
 from urllib.parse import quote
 
+from cochonnet.core.item_fields import ItemKind
 from cochonnet.modules.games.schemas import GameDetail
 from cochonnet.modules.share_pages import formatting
 from cochonnet.modules.share_pages.formatting import Texts
 from cochonnet.modules.tournaments.schemas import TournamentDetail
-
-ItemKind = Literal["game", "tournament"]
 
 
 @dataclass(frozen=True)
@@ -67,7 +66,7 @@ def _build_item_context(kind: ItemKind, item: GameDetail | TournamentDetail, tex
         "item": item,
         "kind_text": texts[kind],
         "start": formatting.format_start(item.start_at, item.time_zone, texts),
-        "calendar_path": f"/{kind}s/{quote(str(item.id))}/calendar.ics",
+        "calendar_path": f"/{kind}s/{quote(item.id)}/calendar.ics",
     }
 
 

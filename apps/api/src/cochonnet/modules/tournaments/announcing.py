@@ -19,7 +19,8 @@ from cochonnet.modules.tournaments.models import Tournament
 from cochonnet.modules.tournaments.posters.images import process_poster
 from cochonnet.modules.tournaments.posters.service import replace_poster
 from cochonnet.modules.tournaments.rules import validate_fee, validate_phone
-from cochonnet.modules.tournaments.schemas import EventFields, HostFields, TournamentCreate
+from cochonnet.modules.tournaments.schemas import EventFields, HostFields, TournamentCreate, TournamentUpdate
+from cochonnet.modules.tournaments.service import update_tournament
 
 
 @dataclass(frozen=True)
@@ -48,22 +49,12 @@ async def resolve_host(session: AsyncSession, *, announcer_id: UUID, fields: Hos
     return Host(announcer_id, country_code, get_currency(country_code), values["time_zone"], values)
 
 
-async def index_pitch(session: AsyncSession, tournament: Tournament) -> None:
-    await index_posted_pitch(
-        session,
-        name=tournament.pitch_name,
-        address=tournament.address,
-        lat=tournament.lat,
-        lng=tournament.lng,
-    )
-
-
 async def announce_tournaments(
     session: AsyncSession, tournaments: Sequence[Tournament], public_url: str
 ) -> None:
     """Store one or more validated tournaments of one host."""
     await repository.add_tournaments(session, tournaments)
-    await index_pitch(session, tournaments[0])
+    await index_posted_pitch(session, tournaments[0])
     await request_approval(session, tournaments, public_url)
     await publish_tournaments(session, tournaments)
 
@@ -77,12 +68,25 @@ async def create_tournament(
     idempotency_key: str | None,
     public_url: str,
 ) -> str:
-    """Return the id of the new tournament, or of the one that idempotency_key already created."""
+    """Return the id of the new tournament, or of the one that idempotency_key already created.
+
+    A retry edits that tournament, so that a form changed after a timeout is not lost.
+    """
     if idempotency_key and (
         existing_id := await repository.find_id_by_idempotency_key(
             session, announcer_id=announcer_id, key=idempotency_key
         )
     ):
+        await update_tournament(
+            session,
+            tournament_id=existing_id,
+            user_id=announcer_id,
+            update=TournamentUpdate.model_validate(fields).model_copy(
+                update={"remove_poster": poster_content is None}
+            ),
+            poster_content=poster_content,
+            public_url=public_url,
+        )
         return existing_id
     validate_start_at(fields.start_at, get_current_time())
     host = await resolve_host(session, announcer_id=announcer_id, fields=fields)

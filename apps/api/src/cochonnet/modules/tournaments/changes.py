@@ -65,7 +65,7 @@ async def notify_followers(session: AsyncSession, tournament: Tournament, change
         changes = {ChangeKind.CANCELLED} if "is_cancelled" in changed_values else set()
     else:
         changes = {kind for name, kind in CHANGE_KIND_BY_ATTRIBUTE.items() if name in changed_values}
-    if not changes or tournament.start_at <= get_current_time():
+    if not changes or tournament.is_hidden or tournament.start_at <= get_current_time():
         return
     follower_ids = await repository.list_follower_ids(session, tournament.id)
     await add_change_marks(

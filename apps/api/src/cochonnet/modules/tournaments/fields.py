@@ -7,6 +7,7 @@ from babel.numbers import is_currency
 from pydantic import AfterValidator, BeforeValidator, Field
 from pydantic_core import PydanticCustomError
 
+from cochonnet.core.item_fields import MAX_PITCH_NAME_LENGTH
 from cochonnet.core.schemas import MULTI_LINE, SINGLE_LINE
 from cochonnet.modules.tournaments.fees import parse_amount
 
@@ -32,9 +33,7 @@ def check_currency_code(code: str) -> str:
 Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]
 ClubName = Annotated[str, Field(max_length=80), SINGLE_LINE]
 Description = Annotated[str, Field(max_length=MAX_DESCRIPTION_LENGTH), MULTI_LINE]
-PitchName = Annotated[str, Field(max_length=60), SINGLE_LINE]
-Address = Annotated[str, Field(max_length=200), SINGLE_LINE]
-CancelReason = Annotated[str, Field(max_length=200), SINGLE_LINE]
+PitchName = Annotated[str, Field(max_length=MAX_PITCH_NAME_LENGTH), SINGLE_LINE]
 EntryFee = Annotated[Decimal, BeforeValidator(parse_entry_fee, json_schema_input_type=float | str)]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$"), AfterValidator(check_currency_code)]
 PhoneText = Annotated[

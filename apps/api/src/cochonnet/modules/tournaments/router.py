@@ -34,7 +34,7 @@ async def list_tournaments(
     )
 
 
-@router.post("/tournaments", status_code=201, responses=describe_errors(*WRITE_ERRORS))
+@router.post("/tournaments", status_code=201, responses=describe_errors(*CHANGE_ERRORS, *STATE_ERRORS))
 async def create_tournament(
     form: CreateForm,
     user: CurrentUser,

@@ -36,7 +36,7 @@ def validate_phone(text: str, country_code: str | None) -> str:
     return phone
 
 
-def ensure_announcer(tournament: Tournament, user_id: UUID) -> None:
+def require_announcer(tournament: Tournament, user_id: UUID) -> None:
     if tournament.announcer_id != user_id:
         raise NotAnnouncerError
 
@@ -45,6 +45,6 @@ def is_scheduled(tournament: Tournament) -> bool:
     return not tournament.is_cancelled and tournament.start_at > get_current_time()
 
 
-def ensure_scheduled(tournament: Tournament) -> None:
+def require_scheduled(tournament: Tournament) -> None:
     if not is_scheduled(tournament):
         raise TournamentCancelledError if tournament.is_cancelled else TournamentPastError

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from cochonnet.core.item_fields import Address, CancelReason, PitchLatitude, PitchLongitude
 from cochonnet.core.play_format import PlayFormat
-from cochonnet.core.schemas import Latitude, Longitude, Schema, Timestamp
+from cochonnet.core.schemas import Schema, Timestamp
 from cochonnet.modules.map_query.schemas import MapQuery, MapResult
 from cochonnet.modules.tournaments import fields
 from cochonnet.modules.tournaments.enums import (
@@ -17,9 +18,9 @@ from cochonnet.modules.tournaments.enums import (
 
 class ClubFields(Schema):
     pitch_name: fields.PitchName = ""
-    address: fields.Address = ""
-    lat: Latitude
-    lng: Longitude
+    address: Address = ""
+    lat: PitchLatitude
+    lng: PitchLongitude
     club_name: fields.ClubName = ""
     licence_required: bool = False
 
@@ -55,12 +56,12 @@ class TournamentUpdate(Schema):
     category: TournamentCategory | None = None
     entry_fee: fields.EntryFee | None = None
     entry_fee_unit: EntryFeeUnit | None = None
-    currency: fields.Currency | None = Field(None, description="Follows the pitch when lat or lng changes")
+    currency: fields.Currency | None = Field(None, description="Follows the pitch to another currency area")
     description: fields.Description | None = None
     pitch_name: fields.PitchName | None = None
-    address: fields.Address | None = None
-    lat: Latitude | None = None
-    lng: Longitude | None = None
+    address: Address | None = None
+    lat: PitchLatitude | None = None
+    lng: PitchLongitude | None = None
     organizer_phone: fields.PhoneText | None = None
     club_name: fields.ClubName | None = None
     licence_required: bool | None = None
@@ -68,7 +69,7 @@ class TournamentUpdate(Schema):
 
 
 class TournamentCancellation(Schema):
-    reason: fields.CancelReason | None = None
+    reason: CancelReason | None = None
 
 
 class TournamentPin(Schema):

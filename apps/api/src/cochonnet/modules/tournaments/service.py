@@ -10,10 +10,10 @@ from cochonnet.core.clock import get_current_time
 from cochonnet.core.start_time import validate_start_at
 from cochonnet.modules.change_marks.repository import delete_change_marks
 from cochonnet.modules.geocoding.countries import get_currency
+from cochonnet.modules.geocoding.posted_pitches import index_posted_pitch
 from cochonnet.modules.geocoding.service import get_pitch_country
 from cochonnet.modules.live_events.service import ItemChange, publish_changes
 from cochonnet.modules.tournaments import repository, rules
-from cochonnet.modules.tournaments.announcing import index_pitch
 from cochonnet.modules.tournaments.approval import REVIEWED_ATTRIBUTES, request_approval
 from cochonnet.modules.tournaments.changes import apply_changes, locate_pitch, select_changed_values
 from cochonnet.modules.tournaments.errors import TournamentNotFoundError
@@ -41,7 +41,10 @@ async def validate_update(
     lat, lng = values.get("lat", tournament.lat), values.get("lng", tournament.lng)
     country_code = await get_pitch_country(session, lat=lat, lng=lng)
     if (lat, lng) != (tournament.lat, tournament.lng):
-        values = {"currency": get_currency(country_code), **values, **locate_pitch(lat, lng)}
+        values |= locate_pitch(lat, lng)
+        previous_country_code = await get_pitch_country(session, lat=tournament.lat, lng=tournament.lng)
+        if get_currency(country_code) != get_currency(previous_country_code):
+            values.setdefault("currency", get_currency(country_code))
     if update.organizer_phone is not None:
         values["organizer_phone"] = rules.validate_phone(update.organizer_phone, country_code)
     rules.validate_fee(
@@ -60,8 +63,8 @@ async def update_tournament(
     public_url: str,
 ) -> None:
     tournament = await lock_tournament(session, tournament_id)
-    rules.ensure_announcer(tournament, user_id)
-    rules.ensure_scheduled(tournament)
+    rules.require_announcer(tournament, user_id)
+    rules.require_scheduled(tournament)
     values = await validate_update(session, tournament, update)
     if poster_content is not None or update.remove_poster:
         poster = None if poster_content is None else await asyncio.to_thread(process_poster, poster_content)
@@ -72,23 +75,23 @@ async def update_tournament(
         await request_approval(session, [tournament], public_url)
     else:
         await apply_changes(session, tournament, values)
-    await index_pitch(session, tournament)
+    await index_posted_pitch(session, tournament)
 
 
 async def cancel_tournament(
     session: AsyncSession, *, tournament_id: str, user_id: UUID, reason: str | None
 ) -> None:
     tournament = await lock_tournament(session, tournament_id)
-    rules.ensure_announcer(tournament, user_id)
+    rules.require_announcer(tournament, user_id)
     if not tournament.is_cancelled:
-        rules.ensure_scheduled(tournament)
+        rules.require_scheduled(tournament)
         await apply_changes(session, tournament, {"is_cancelled": True, "cancel_reason": reason or None})
 
 
 async def follow_tournament(session: AsyncSession, *, tournament_id: str, user_id: UUID) -> None:
     """The announcer's agenda already holds the tournament, so the announcer never becomes a follower."""
     tournament = await lock_tournament(session, tournament_id)
-    rules.ensure_scheduled(tournament)
+    rules.require_scheduled(tournament)
     if tournament.announcer_id != user_id:
         await repository.add_follower(session, tournament_id=tournament_id, user_id=user_id)
         await publish_follower_change(session, tournament_id)
