@@ -44,6 +44,16 @@ it("updates the sheet's result count with each change", async () => {
   expect(screen.getByRole("button", { name: "Show 1 result" })).toBeOnTheScreen();
 });
 
+it("starts a custom date range with the coming week", async () => {
+  const laterGame = createGame({ id: "later", startAt: "2027-06-09T16:00:00Z" });
+  await renderMap({ state: { games: [openGame, laterGame] } });
+  await pressControl("button", "Filters");
+
+  await pressControl("radio", "Custom");
+
+  expect(screen.getByRole("button", { name: "Show 1 result" })).toBeOnTheScreen();
+});
+
 it("restores every result on Reset", async () => {
   await renderMap({
     state: { games: [openGame, fullGame] },
