@@ -23,6 +23,22 @@ def test_production_refuses_a_missing_or_placeholder_secret(command_name, secret
     assert line.startswith("Invalid settings. SECRET_KEY:")
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("PORT", "99999"),
+        ("WEB_APP_DIRECTORY", "."),
+        ("IP_DATABASE_PATH", "missing.mmdb"),
+        ("APPLE_PRIVATE_KEY", "AuthKey_ABC123.p8"),
+    ],
+)
+def test_production_refuses_an_unusable_setting_by_name(name, value):
+    result = CliRunner().invoke(cli, ["serve"], env={**ENVIRONMENT, name: value})
+
+    [line] = result.output.splitlines()
+    assert line.startswith(f"Invalid settings. {name}:")
+
+
 def test_production_refuses_a_push_gateway_without_its_secret():
     result = CliRunner().invoke(
         cli, ["worker"], env={**ENVIRONMENT, "PUSH_GATEWAY_URL": "https://push.example"}

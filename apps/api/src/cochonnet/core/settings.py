@@ -3,10 +3,12 @@
 from pathlib import Path
 from typing import Annotated, Literal, Self, TypeVar
 
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import (
     AfterValidator,
     BeforeValidator,
     Field,
+    FilePath,
     PositiveInt,
     SecretStr,
     ValidationError,
@@ -42,6 +44,20 @@ def reject_weak_secret(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def require_pem_key(key: SecretStr) -> SecretStr:
+    try:
+        load_pem_private_key(key.get_secret_value().encode(), password=None)
+    except ValueError:
+        raise ValueError("expected the text of the .p8 file, with its line breaks") from None
+    return key
+
+
+def require_index_html(directory: Path) -> Path:
+    if not (directory / "index.html").is_file():
+        raise ValueError(f"{directory} holds no index.html; expected the output of npm run export:web")
+    return directory
+
+
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
 Origin = Annotated[str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -62,7 +78,7 @@ class Settings(DatabaseSettings):
     secret_key: Annotated[SecretStr, AfterValidator(reject_weak_secret)]
     database_statement_timeout_seconds: float = Field(default=10, gt=0)
     host: str = "127.0.0.1"
-    port: int = 8000
+    port: int = Field(default=8000, ge=0, le=65535)
     public_url: Origin
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     cors_origins: CommaSeparated = []
@@ -70,9 +86,9 @@ class Settings(DatabaseSettings):
     write_rate_limit_per_minute: PositiveInt = 120
     sign_in_rate_limit_per_minute: PositiveInt = 300
 
-    web_app_directory: Path | None = None
+    web_app_directory: Annotated[Path, AfterValidator(require_index_html)] | None = None
     web_extra_origins: CommaSeparated = []
-    ip_database_path: Path | None = None
+    ip_database_path: FilePath | None = None
 
     ios_bundle_id: str = "app.cochonnet"
     android_package_name: str = "app.cochonnet"
@@ -82,7 +98,7 @@ class Settings(DatabaseSettings):
     apple_team_id: str | None = None
     apple_services_id: str | None = None
     apple_key_id: str | None = None
-    apple_private_key: SecretStr | None = None
+    apple_private_key: Annotated[SecretStr, AfterValidator(require_pem_key)] | None = None
 
     broker_url: str | None = None
     push_gateway_url: str | None = None
