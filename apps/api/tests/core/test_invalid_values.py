@@ -4,7 +4,8 @@ import json
 
 import pytest
 
-from tests.support.games import GAME_DRAFT, get_refusal
+from tests.support.games import GAME_DRAFT
+from tests.support.responses import get_refusal
 
 REFUSAL = (422, "validation_failed")
 

@@ -27,14 +27,6 @@ def format_time(**offset):
     return (FROZEN_TIME + timedelta(**offset)).isoformat()
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
-def list_field_errors(response):
-    return [(error["field"], error["code"]) for error in response.json()["fieldErrors"]]
-
-
 def list_player_names(game):
     return [player["displayName"] for player in game["players"]]
 

@@ -39,3 +39,8 @@ async def user(create_user):
 @pytest.fixture
 async def other_user(create_user):
     return await create_user("Fanny")
+
+
+@pytest.fixture
+def block_user(client):
+    return lambda blocker, blocked_id: client.put(f"/me/blocks/{blocked_id}", headers=blocker.headers)

@@ -48,12 +48,6 @@ class UnauthorizedError(ApiError):
         self.headers = {"WWW-Authenticate": "Bearer"}
 
 
-class ForbiddenError(ApiError):
-    status_code = 403
-    code = "forbidden"
-    message = "The user is not allowed to perform this operation"
-
-
 class NotFoundError(ApiError):
     status_code = 404
     code = "not_found"

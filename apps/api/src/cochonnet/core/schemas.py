@@ -14,6 +14,9 @@ MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
 
 # Control characters other than tab and line breaks, and unpaired surrogates.
 FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
+# Zero-width spaces, which pass for text, and direction controls, which reorder the text displayed after them.
+INVISIBLE_CHARACTERS = re.compile(r"[\u200b\u2060\ufeff\u202a-\u202e\u2066-\u2069]")
+LINE_BREAKS = re.compile(r"\r\n?")
 
 
 class Schema(BaseModel):
@@ -33,7 +36,8 @@ def normalize_text(value: object) -> object:
         return value
     if FORBIDDEN_CHARACTERS.search(value):
         raise PydanticCustomError("invalid_characters", "Text must not contain control characters")
-    return unicodedata.normalize("NFC", value).replace("\r\n", "\n").strip()
+    visible_text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", value))
+    return LINE_BREAKS.sub("\n", visible_text).strip()
 
 
 def normalize_line(value: object) -> object:

@@ -1,20 +1,13 @@
 import pytest
 
-from tests.support.games import GamesApi, get_refusal, list_player_names
-
-
-@pytest.fixture
-def block_user(client):
-    async def block(*, blocker, blocked):
-        (await client.put(f"/me/blocks/{blocked.id}", headers=blocker.headers)).raise_for_status()
-
-    return block
+from tests.support.games import GamesApi, list_player_names
+from tests.support.responses import get_refusal
 
 
 @pytest.mark.parametrize("send_request", [GamesApi.join, GamesApi.join_waitlist])
 async def test_blocked_user_cannot_join(games, organizer, user, block_user, send_request):
     game_id = await games.create(organizer)
-    await block_user(blocker=organizer, blocked=user)
+    await block_user(organizer, user.id)
 
     response = await send_request(games, game_id, user)
 
@@ -23,7 +16,7 @@ async def test_blocked_user_cannot_join(games, organizer, user, block_user, send
 
 async def test_blocker_cannot_join_the_blocked_organizer(games, organizer, user, block_user):
     game_id = await games.create(organizer)
-    await block_user(blocker=user, blocked=organizer)
+    await block_user(user, organizer.id)
 
     response = await games.join(game_id, user)
 
@@ -35,7 +28,7 @@ async def test_block_gives_the_blocked_player_seat_to_the_waitlist(
 ):
     game_id = await games.create(organizer, totalPlayers=2, players=[user], waiting=[other_user])
 
-    await block_user(blocker=organizer, blocked=user)
+    await block_user(organizer, user.id)
 
     assert list_player_names(await games.get_detail(game_id)) == ["César", "Fanny"]
 
@@ -43,7 +36,7 @@ async def test_block_gives_the_blocked_player_seat_to_the_waitlist(
 async def test_blocker_leaves_the_games_of_the_blocked_organizer(games, organizer, user, block_user):
     game_id = await games.create(organizer, players=[user])
 
-    await block_user(blocker=user, blocked=organizer)
+    await block_user(user, organizer.id)
 
     assert list_player_names(await games.get_detail(game_id)) == ["César"]
 
@@ -51,7 +44,7 @@ async def test_blocker_leaves_the_games_of_the_blocked_organizer(games, organize
 async def test_block_keeps_both_in_the_game_of_a_third_user(games, organizer, user, other_user, block_user):
     game_id = await games.create(organizer, players=[user, other_user])
 
-    await block_user(blocker=user, blocked=other_user)
+    await block_user(user, other_user.id)
 
     assert list_player_names(await games.get_detail(game_id)) == ["César", "Marius", "Fanny"]
 
@@ -60,7 +53,7 @@ async def test_blocker_gets_no_detail_of_the_blocked_organizer_game(
     client, games, organizer, user, block_user
 ):
     game_id = await games.create(organizer)
-    await block_user(blocker=user, blocked=organizer)
+    await block_user(user, organizer.id)
 
     response = await client.get(f"/games/{game_id}", headers=user.headers)
 
@@ -72,7 +65,7 @@ async def test_blocker_map_omits_the_blocked_organizer(
 ):
     await games.create(organizer)
     visible_id = await games.create(other_user)
-    await block_user(blocker=user, blocked=organizer)
+    await block_user(user, organizer.id)
 
     response = await client.get("/games?bounds=u05k", headers=user.headers)
 

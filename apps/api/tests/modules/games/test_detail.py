@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.games import GAME_START, get_refusal, list_player_names
+from tests.support.games import GAME_START, list_player_names
+from tests.support.responses import get_refusal
 
 
 async def test_visitor_sees_the_players_in_joining_order(games, organizer, user, other_user):

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.games import GAME_DRAFT, GAME_START, GamesApi, format_time, get_refusal, list_field_errors
+from tests.support.games import GAME_DRAFT, GAME_START, GamesApi, format_time
+from tests.support.responses import get_refusal, list_field_errors
 
 
 async def test_edit_changes_only_the_sent_fields(games, organizer):

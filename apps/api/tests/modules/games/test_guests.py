@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.games import get_refusal
+from tests.support.responses import get_refusal
 
 
 async def test_organizer_guests_take_seats_when_posting(games, organizer):

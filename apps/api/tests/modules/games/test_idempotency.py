@@ -3,7 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.games import GAME_START, format_time, get_refusal, list_field_errors
+from tests.support.games import GAME_START, format_time
+from tests.support.responses import get_refusal, list_field_errors
 
 HEADERS = {"Idempotency-Key": "key-1"}
 

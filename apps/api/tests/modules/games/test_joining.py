@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.games import GAME_START, GamesApi, get_refusal, list_player_names
+from tests.support.games import GAME_START, GamesApi, list_player_names
+from tests.support.responses import get_refusal
 
 
 async def test_join_takes_a_seat(games, organizer, user):

@@ -1,7 +1,8 @@
 import pytest
 
 from cochonnet.modules.games.schemas import GameMapResult, GamePin
-from tests.support.games import GAME_START, format_time, list_field_errors
+from tests.support.games import GAME_START, format_time
+from tests.support.responses import list_field_errors
 
 
 @pytest.fixture

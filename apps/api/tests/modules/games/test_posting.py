@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.games import format_time, list_field_errors
+from tests.support.games import format_time
+from tests.support.responses import list_field_errors
 
 
 async def test_post_counts_the_organizer_as_a_player(games, organizer):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.games import GamesApi, get_refusal, list_player_names
+from tests.support.games import GamesApi, list_player_names
+from tests.support.responses import get_refusal
 
 
 async def test_organizer_removes_a_player_with_their_guests(games, organizer, user):

@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from cochonnet.modules.games.seating import MAX_WAITLIST_LENGTH
-from tests.support.games import GAME_START, format_time, get_refusal, list_player_names
+from tests.support.games import GAME_START, format_time, list_player_names
+from tests.support.responses import get_refusal
 
 
 @pytest.fixture

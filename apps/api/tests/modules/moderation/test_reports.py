@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, select, text
 
 from cochonnet.modules.moderation.models import Report
-from tests.support.games import get_refusal
+from tests.support.responses import get_refusal
 
 
 @pytest.fixture

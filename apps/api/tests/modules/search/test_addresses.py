@@ -30,6 +30,8 @@ async def test_street_address_resolves_to_its_town_with_an_approximate_pin(searc
         ("12, rue Garibaldi, 69006 Lyon, France", "12, rue Garibaldi, 69006 Lyon"),
         ("3 quai du Port, marseile", "3 quai du Port, Marseille"),
         ("8 rue de Paris st malo", "8 rue de Paris, Saint-Malo"),
+        ("10905 boulevard Saint-Laurent, London", "10905 boulevard Saint-Laurent, London"),
+        ("3819, avenue Calixa-Lavallée, London", "3819, avenue Calixa-Lavallée, London"),
         ("221B Baker Street, London", "221B Baker Street, London"),
         ("Stade, 5 rue Garibaldi, Vienne", "Stade, 5 rue Garibaldi, Vienne"),
         ("stade municipal vienne", "stade municipal, Vienne"),
@@ -46,6 +48,12 @@ async def test_street_without_a_town_is_in_the_town_of_the_map(search_places, te
     results = await search_places(text, geohash=LYON_CELL)
 
     assert [result["address"] for result in results] == [f"{text}, Lyon"]
+
+
+async def test_street_in_a_numbered_district_is_named_after_its_city(search_places):
+    [result] = await search_places("12 rue Garibaldi", geohash=LYON_CELL)
+
+    assert result["name"] == "Lyon"
 
 
 async def test_street_without_a_town_or_a_map_has_no_result(search_places):

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.seasons import HEADER, build_row, encode_csv
+
 
 @pytest.mark.parametrize(
     "text",
@@ -41,7 +43,7 @@ async def test_abbreviated_date_is_read(seasons, text, expected):
         *[(text, "14:30") for text in ("14h30", "14 H 30", "14:30", "14:30:00", "14.30", "2:30 PM")],
         *[(text, "14:00") for text in ("14h", "14", "14 heures", "2pm")],
         ("9h", "09:00"),
-        ("12 pm", "12:00"),
+        *[(text, "12:00") for text in ("12 pm", "Midi")],
     ],
 )
 async def test_time_spelling_is_read(seasons, text, expected):
@@ -80,8 +82,17 @@ async def test_category_spelling_is_read(seasons, text, expected):
     assert (await seasons.read_row(Catégorie=text))["category"] == expected
 
 
-async def test_empty_category_is_taken_from_the_format(seasons):
-    assert (await seasons.read_row(Formule="Triplette féminine", Catégorie=""))["category"] == "women"
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Triplette féminine", "women"),
+        ("Doublette hommes", "other"),
+        ("Doublette hommes vétérans", "veterans"),
+        ("Autre", "open"),
+    ],
+)
+async def test_empty_category_is_taken_from_the_format(seasons, text, expected):
+    assert (await seasons.read_row(Formule=text, Catégorie=""))["category"] == expected
 
 
 @pytest.mark.parametrize(
@@ -104,3 +115,12 @@ async def test_fee_spelling_is_read(seasons, text, expected):
 
 async def test_unit_column_sets_the_fee_unit(seasons):
     assert (await seasons.read_row(Unité="Par joueur"))["entryFeeUnit"] == "player"
+
+
+@pytest.mark.parametrize("text", ["20 $", "20,00 $ CA", "CA$20", "20 CAD"])
+async def test_canadian_fee_is_read(seasons, text):
+    content = encode_csv([[*HEADER[:-1], "Coût"], build_row(Mise=text)])
+
+    (row,) = await seasons.list_rows(content, lat=45.5272, lng=-73.5694, organizerPhone="514 555-0142")
+
+    assert row["entryFee"] == 20

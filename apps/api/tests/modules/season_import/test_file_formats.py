@@ -4,7 +4,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from tests.support.games import get_refusal, list_field_errors
+from tests.support.responses import get_refusal, list_field_errors
 from tests.support.seasons import HEADER, build_row, encode_csv, encode_workbook
 
 TABLE = [HEADER, build_row()]

@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from openpyxl import load_workbook
 
-from tests.support.games import list_field_errors
+from tests.support.responses import list_field_errors
 from tests.support.seasons import HEADER, build_row, encode_csv, encode_workbook
 
 SEASON = encode_csv([HEADER, build_row(), build_row(Date="26/06/2027"), build_row(Date="31/06/2027")])

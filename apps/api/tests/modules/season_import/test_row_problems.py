@@ -28,7 +28,10 @@ COLUMN_BY_TITLE = dict(zip(HEADER, ["date", "time", "name", "format", "category"
         ("Formule", "Belote", "invalid"),
         ("Formule", "Doublette ou triplette", "ambiguous"),
         ("Catégorie", "Licenciés", "invalid"),
+        ("Catégorie", "Moins de 60 ans", "invalid"),
         ("Catégorie", "Vétérans féminin", "ambiguous"),
+        ("Catégorie", "Seniors et vétérans", "ambiguous"),
+        ("Catégorie", "Ouvert à tous (jeunes bienvenus)", "ambiguous"),
         *[
             ("Mise", text, "invalid")
             for text in ("-5", "5 à 10", "10 + 25 %", "10/15", "€", "10k", "5 € par partie")
@@ -53,6 +56,12 @@ async def test_long_text_is_reported(seasons, title, length):
     row = await seasons.read_row(**{title: "x" * length})
 
     assert [problem["code"] for problem in row["problems"]] == ["too_long"]
+
+
+async def test_name_of_invisible_characters_is_missing(seasons):
+    row = await seasons.read_row(Concours="\u200b")
+
+    assert [problem["code"] for problem in row["problems"]] == ["missing"]
 
 
 async def test_every_problem_of_a_row_is_reported(seasons):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.games import format_time, list_field_errors
+from tests.support.games import format_time
+from tests.support.responses import list_field_errors
 from tests.support.tournaments import BANGKOK, TOURNAMENT_DRAFT
 
 

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.games import format_time, get_refusal
+from tests.support.games import format_time
+from tests.support.responses import get_refusal
 
 
 @pytest.fixture

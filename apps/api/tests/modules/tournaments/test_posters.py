@@ -3,7 +3,7 @@ from PIL import ExifTags, Image
 from sqlalchemy import func, select
 
 from cochonnet.modules.tournaments.models import TournamentPoster
-from tests.support.games import list_field_errors
+from tests.support.responses import list_field_errors
 from tests.support.tournaments import encode_image
 
 HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"

@@ -15,7 +15,12 @@ async def test_profile_describes_the_signed_in_user(client, user):
 
 @pytest.mark.parametrize(
     ("typed_name", "expected_name"),
-    [("  César \n Olivier ", "César Olivier"), ("Ce\u0301sar", "César"), ("x" * 30 + " ", "x" * 30)],
+    [
+        ("  César \n Olivier ", "César Olivier"),
+        ("Ce\u0301sar", "César"),
+        ("x" * 30 + " ", "x" * 30),
+        ("Mar\u202eius", "Marius"),
+    ],
 )
 async def test_rename_stores_the_normalized_name(client, user, typed_name, expected_name):
     await client.patch("/me", json={"displayName": typed_name}, headers=user.headers)
@@ -35,7 +40,13 @@ async def test_rename_clears_needs_display_name(client, create_user):
 
 @pytest.mark.parametrize(
     ("display_name", "expected_code"),
-    [(" M ", "too_short"), ("x" * 31, "too_long"), ("Mar\x00ius", "invalid_characters"), (7, "invalid")],
+    [
+        (" M ", "too_short"),
+        ("\u200b\u200b", "too_short"),
+        ("x" * 31, "too_long"),
+        ("Mar\x00ius", "invalid_characters"),
+        (7, "invalid"),
+    ],
 )
 async def test_rename_returns_422_for_an_invalid_name(client, user, display_name, expected_code):
     response = await client.patch("/me", json={"displayName": display_name}, headers=user.headers)

@@ -8,6 +8,7 @@ from cochonnet.modules.geocoding.normalization import STOP_WORDS, split_words
 _MAX_TOWN_WORDS = 5
 _POSTCODE = re.compile(r"\b\d{5}\b|(?<=\s)\d{4}\b|^\d{4}(?=\s\S+$)")
 _HOUSE_NUMBER = re.compile(r"\d{1,4}(?:[a-z]|bis|ter)?")
+_LEADING_NUMBER = re.compile(r"(?P<number>\d{4,5},? )(?P<street>[^,]+ [^,]+)")
 _STREET_SUFFIXES = ("strasse", "straat", "gasse", "platz", "gatan", "vej")
 _STREET_TYPES = frozenset(
     {"allee", "allees", "av", "avenue", "bd", "boulevard", "chemin", "cours", "esplanade", "impasse"}
@@ -30,6 +31,10 @@ class QueryParts(NamedTuple):
 
 def split_query(text: str) -> QueryParts:
     """Split `text` at commas and around a postcode: "Vienne 38200, France" has two qualifiers."""
+    # North American house numbers are as long as postcodes: "10905, boulevard Saint-Laurent".
+    if (match := _LEADING_NUMBER.match(text)) and is_street_address(match["street"]):
+        parts = split_query(text[match.start("street") :])
+        return parts._replace(subject=match["number"] + parts.subject)
     separated = _POSTCODE.sub(r",\g<0>,", text)
     segments = [" ".join(segment.split()) for segment in separated.split(",") if split_words(segment)]
     if len(segments) > 1 and segments[0].isdigit() and len(segments[0]) > 3:

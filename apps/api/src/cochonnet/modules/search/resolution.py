@@ -39,7 +39,7 @@ async def resolve_query(search: NameSearch, text: str) -> list[Match]:
 async def _resolve_name(search: NameSearch, text: str) -> list[Match]:
     """Read `text` as one name; failing that, read its end as where the rest is: "paris texas"."""
     if candidates := await search.find(text):
-        return _to_matches(candidates)
+        return _build_matches(candidates)
     for parts in reversed(list_trailing_splits(text)):
         if matches := _filter_qualified(await search.find_literal(parts.subject), parts.qualifiers):
             return matches
@@ -49,7 +49,7 @@ async def _resolve_name(search: NameSearch, text: str) -> list[Match]:
 async def _resolve_street(search: NameSearch, text: str) -> list[Match]:
     """Offer known places of that name, then the street in the town that ends `text` or in the map's town."""
     addresses = await _find_trailing_addresses(search, text)
-    return _to_matches(await search.find(text)) + (
+    return _build_matches(await search.find(text)) + (
         addresses or _build_addresses(text, await search.list_central_towns())
     )
 
@@ -66,9 +66,11 @@ async def _resolve_qualified(search: NameSearch, parts: QueryParts) -> list[Matc
     towns = [
         Match(town) for town, _ in addresses if build_search_key(get_postal_name(town.name)) == subject_key
     ]
-    if matches := towns or _to_matches(await search.find_literal(" ".join(parts.segments))):
+    if matches := towns or _build_matches(await search.find_literal(" ".join(parts.segments))):
         return matches
-    return addresses + _to_matches(candidates) if is_town_certain else _to_matches(candidates) + addresses
+    return (
+        addresses + _build_matches(candidates) if is_town_certain else _build_matches(candidates) + addresses
+    )
 
 
 async def _find_addresses(search: NameSearch, parts: QueryParts) -> tuple[list[Match], bool]:
@@ -103,13 +105,12 @@ async def _find_trailing_addresses(search: NameSearch, text: str) -> list[Match]
 
 def _build_addresses(street: str, towns: list[PlaceRecord]) -> list[Match]:
     separator = " " if street.rpartition(", ")[2].isdigit() else ", "
-    return [
-        Match(town, f"{street}{separator}{get_postal_name(town.name)}") for town in towns[:_MAX_ADDRESS_COUNT]
-    ]
+    postal_towns = [town._replace(name=get_postal_name(town.name)) for town in towns[:_MAX_ADDRESS_COUNT]]
+    return [Match(town, f"{street}{separator}{town.name}") for town in postal_towns]
 
 
 def _filter_qualified(candidates: list[Candidate], qualifiers: list[str]) -> list[Match]:
-    return _to_matches([candidate for candidate in candidates if _is_in(candidate.place, qualifiers[0])])
+    return _build_matches([candidate for candidate in candidates if _is_in(candidate.place, qualifiers[0])])
 
 
 def _is_in(place: PlaceRecord, qualifier: str) -> bool:
@@ -120,5 +121,5 @@ def _is_in(place: PlaceRecord, qualifier: str) -> bool:
     return any(build_search_key(area).startswith(key) for area in areas if area)
 
 
-def _to_matches(candidates: list[Candidate]) -> list[Match]:
+def _build_matches(candidates: list[Candidate]) -> list[Match]:
     return [Match(candidate.place) for candidate in candidates]

@@ -32,8 +32,8 @@ def build_game_page(game: GameDetail, texts: Texts) -> Page:
     seats = formatting.format_free_seats(game.free_seats, texts)
     status = texts["game"].get(game.status)
     preview = LinkPreview(
-        title=_join(status, texts["game"]["name"], game.pitch_name),
-        description=_join(
+        title=_join_parts(status, texts["game"]["name"], game.pitch_name),
+        description=_join_parts(
             context["start"], texts["formats"][game.format], None if status else seats, game.address
         ),
         path=f"/game/{game.id}",
@@ -46,8 +46,8 @@ def build_tournament_page(tournament: TournamentDetail, texts: Texts) -> Page:
     entry_fee = formatting.format_entry_fee(tournament, texts)
     phone = tournament.organizer_phone and formatting.format_phone(tournament.organizer_phone)
     preview = LinkPreview(
-        title=_join(texts["tournament"].get(tournament.status), tournament.name),
-        description=_join(
+        title=_join_parts(texts["tournament"].get(tournament.status), tournament.name),
+        description=_join_parts(
             context["start"], texts["formats"][tournament.format], entry_fee, tournament.address
         ),
         path=f"/tournament/{quote(tournament.id)}",
@@ -70,5 +70,5 @@ def _build_item_context(kind: ItemKind, item: GameDetail | TournamentDetail, tex
     }
 
 
-def _join(*parts: str | None) -> str:
+def _join_parts(*parts: str | None) -> str:
     return " · ".join(filter(None, parts))

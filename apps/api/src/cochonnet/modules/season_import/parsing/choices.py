@@ -6,7 +6,7 @@ from typing import TypeVar
 
 from cochonnet.core.play_format import PlayFormat
 from cochonnet.modules.season_import.enums import ProblemCode
-from cochonnet.modules.season_import.parsing.cells import CellError, split_words
+from cochonnet.modules.season_import.parsing.cells import CellError, fold_text, split_words
 from cochonnet.modules.tournaments.enums import TournamentCategory
 
 Choice = TypeVar("Choice")
@@ -23,11 +23,13 @@ FORMAT_PATTERNS = {
 CATEGORY_PATTERNS = {
     TournamentCategory.OPEN: r"open|ouverte?|tous|toute?|all|libre|senior",
     TournamentCategory.WOMEN: r"wom[ae]n|ladies|female|feminine?|femme|dame",
-    TournamentCategory.VETERANS: r"veteran|vet|55|60",
+    TournamentCategory.VETERANS: r"veteran|vet|(?<!moins de )(?<!under )(55|60)",
     TournamentCategory.YOUTH: r"youth|jeune|junior|cadet|minime|benjamin|enfant|kid|children",
     TournamentCategory.MIXED: r"mixed|mixte",
     TournamentCategory.OTHER: r"other|autre|men|masculin|homme|promotion",
 }
+# Words that add a category to "open", instead of restricting it: "Seniors et vétérans".
+INCLUSIVE_WORDS = {"et", "ou", "and", "or", "tous", "all"}
 
 
 def find_choices(text: str, patterns: Mapping[Choice, str]) -> set[Choice]:
@@ -50,14 +52,18 @@ def parse_format(text: str) -> PlayFormat:
 
 def parse_category(text: str) -> TournamentCategory:
     categories = find_choices(text, CATEGORY_PATTERNS)
+    if INCLUSIVE_WORDS.intersection(split_words(text)):
+        return get_only_choice(categories)
     # "Open féminin" is restricted to women.
     return get_only_choice(categories - {TournamentCategory.OPEN} or categories)
 
 
 def infer_category(format_text: str) -> TournamentCategory:
     """Return the category in a format such as "Doublette mixte"; open if it names none."""
-    categories = find_choices(format_text, CATEGORY_PATTERNS)
-    restrictions = categories - {TournamentCategory.OPEN, TournamentCategory.OTHER}
+    # Here "other" names the format, not the category.
+    text = re.sub(FORMAT_PATTERNS[PlayFormat.OTHER], "", fold_text(format_text))
+    categories = find_choices(text, CATEGORY_PATTERNS) - {TournamentCategory.OPEN}
+    restrictions = categories - {TournamentCategory.OTHER} or categories
     if len(restrictions) > 1:
         return TournamentCategory.OTHER
     return next(iter(restrictions), TournamentCategory.OPEN)

@@ -26,6 +26,7 @@ ALIASES_BY_CURRENCIES = {
     "GBP": {"£", "pound", "pounds"},
     "THB": {"฿", "baht"},
     "USD AUD CAD NZD SGD HKD MXN": {"$", "dollar", "dollars"},
+    "CAD": {"$ ca", "$ cad", "$ can"},
     "CHF XOF XAF XPF": {"f", "fr", "franc", "francs", "fcfa"},
     "JPY CNY": {"¥"},
 }

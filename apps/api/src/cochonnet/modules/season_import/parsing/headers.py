@@ -13,7 +13,7 @@ TITLES_BY_COLUMN = {
     Column.FORMAT: "formule, format, formation, formule jeu, type concours, type",
     Column.CATEGORY: "categorie, category, categories, cat",
     Column.ENTRY_FEE: "mise, engagement, entry fee, fee, tarif, frais inscription, droit inscription, "
-    "prix inscription, entry, price, cost, participation, inscription, prix",
+    "prix inscription, entry, price, cost, cout, frais, participation, inscription, prix",
     Column.ENTRY_FEE_UNIT: "entry fee unit, fee unit, unite, unit",
     Column.DESCRIPTION: "description, informations, infos, details",
 }

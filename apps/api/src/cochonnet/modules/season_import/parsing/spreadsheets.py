@@ -4,13 +4,12 @@ import csv
 from contextlib import closing
 from datetime import datetime, time
 from io import BytesIO, StringIO
-from unicodedata import normalize
 from zipfile import ZipFile
 
 import chardet
 from openpyxl import load_workbook
 
-from cochonnet.core.schemas import FORBIDDEN_CHARACTERS
+from cochonnet.core.schemas import FORBIDDEN_CHARACTERS, normalize_line
 from cochonnet.modules.season_import.errors import (
     SeasonFileTooLargeError,
     SeasonFileUnreadableError,
@@ -91,4 +90,4 @@ def format_cell(value: object) -> str:
         case float():
             return f"{value:.2f}".removesuffix(".00")
         case _:
-            return " ".join(normalize("NFC", FORBIDDEN_CHARACTERS.sub(" ", str(value))).split())
+            return str(normalize_line(FORBIDDEN_CHARACTERS.sub(" ", str(value))))

@@ -15,9 +15,12 @@ TRAILING_TIME_PATTERN = re.compile(
 )
 # No tournament starts before this hour, so "2:30" probably lacks its "PM".
 EARLIEST_UNAMBIGUOUS_HOUR = 6
+NOON_WORDS = {"midi", "noon"}
 
 
 def parse_time(text: str) -> time:
+    if fold_text(text) in NOON_WORDS:
+        return time(12)
     match = TIME_PATTERN.fullmatch(fold_text(text))
     if match is None:
         raise CellError(ProblemCode.INVALID)
