@@ -26,7 +26,7 @@ export function GameActions({ game }: { game: GameDetail }) {
 
   return (
     <View style={styles.row}>
-      <JoinButton game={game} style={styles.action} />
+      <JoinButton game={game} isCompact={game.role !== null} style={styles.action} />
       {game.role && (
         <Button
           variant="secondary"

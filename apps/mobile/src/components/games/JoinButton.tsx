@@ -23,7 +23,9 @@ export function JoinButton({ game, isCompact, style }: JoinButtonProps) {
   const { t } = useTranslation("games");
   const isOnline = useIsOnline();
   const { join, isJoining } = useJoinGame(game);
-  const status = getEndedStatus(game, useNow()) ?? game.role;
+  // Shortly before the start, a freed seat is not assigned: those who wait must take it themselves.
+  const canTakeFreedSeat = game.role === "waiting" && game.freeSeats > 0;
+  const status = getEndedStatus(game, useNow()) ?? (canTakeFreedSeat ? null : game.role);
 
   if (status) {
     const label = t(`state.${status}`, { position: game.waitlistPosition });

@@ -1,4 +1,10 @@
-import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQueryClient,
+  type MutationKey,
+  type QueryKey,
+  type UseMutationResult
+} from "@tanstack/react-query";
 
 import { updateCachedAgenda } from "@/api/agenda";
 import type { GameDetail } from "@/api/games";
@@ -9,6 +15,7 @@ type Detail = GameDetail | TournamentDetail;
 
 interface DetailMutationOptions<Variables> {
   queryKey: QueryKey;
+  mutationKey?: MutationKey;
   sendRequest: (variables: Variables) => Promise<Detail>;
   onSuccess?: () => void;
   /** Set it in a sheet that stays open after a failure, because a sheet covers the toasts. */
@@ -19,9 +26,10 @@ interface DetailMutationOptions<Variables> {
 export function useDetailMutation<Variables = void>(
   options: DetailMutationOptions<Variables>
 ): UseMutationResult<Detail, Error, Variables> {
-  const { queryKey, sendRequest, onSuccess, hasOwnErrorDisplay } = options;
+  const { queryKey, mutationKey, sendRequest, onSuccess, hasOwnErrorDisplay } = options;
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey,
     mutationFn: sendRequest,
     meta: { hasOwnErrorDisplay },
     onSuccess(detail) {

@@ -1,3 +1,5 @@
+import { useIsMutating } from "@tanstack/react-query";
+
 import { joinGame, joinWaitlist, type GamePin } from "@/api/games";
 import { gameKeys } from "@/api/queryKeys";
 import { useDetailMutation } from "@/hooks/details/useDetailMutation";
@@ -12,7 +14,11 @@ export function useJoinGame(game: GamePin): { join: () => void; isJoining: boole
   const requireSignIn = useRequireSignIn();
   const playFeedback = useFeedback();
   const requestReminderPermission = useRequestReminderPermission();
-  const { mutate, isPending } = useDetailMutation({
+  // Shared by every caller, so that the Join button also spins after a tap on a free seat.
+  const mutationKey = ["join", game.id];
+  const isJoining = useIsMutating({ mutationKey }) > 0;
+  const { mutate } = useDetailMutation({
+    mutationKey,
     queryKey: gameKeys.detail(game.id),
     sendRequest: (wasFull: boolean) => (wasFull ? joinWaitlist : joinGame)(api, game.id),
     onSuccess() {
@@ -21,5 +27,5 @@ export function useJoinGame(game: GamePin): { join: () => void; isJoining: boole
     }
   });
   // The request is chosen at the press: a game that fills during sign-in refuses the join.
-  return { join: () => requireSignIn(() => mutate(game.freeSeats === 0)), isJoining: isPending };
+  return { join: () => requireSignIn(() => mutate(game.freeSeats === 0)), isJoining };
 }

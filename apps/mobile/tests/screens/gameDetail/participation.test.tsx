@@ -1,5 +1,6 @@
 import { act, screen } from "expo-router/testing-library";
 
+import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
 import { pressButton } from "../../support/pressButton";
 import { CAMILLE, FANNY, JOINED_GAME, renderGame } from "./renderGame";
 
@@ -42,6 +43,23 @@ describe("joining", () => {
 
     expect(screen.getByRole("button", { name: "Join this game" })).toBeDisabled();
     expect(screen.getByText("You are offline. Reconnect to do this.")).toBeOnTheScreen();
+  });
+
+  it("lets someone on the waitlist take a seat that reopened to all", async () => {
+    await renderGame({ totalPlayers: 3, role: "waiting", waitlistPosition: 1 });
+
+    await pressButton("Join");
+
+    expect(await screen.findByText("You’re in")).toBeOnTheScreen();
+  });
+
+  it("shows progress in the Join button after a tap on a free seat", async () => {
+    const { api } = await renderGame({ totalPlayers: 3 });
+    api.overrideRoute(defineRoute("post", "/games/{game_id}/join", () => new Promise(() => {})));
+
+    await pressButton("Take a free seat");
+
+    expect(await screen.findByRole("button", { name: "Join this game", busy: true })).toBeOnTheScreen();
   });
 
   it("shows the position on the waitlist of a full game", async () => {
