@@ -32,6 +32,7 @@ async def test_street_address_resolves_to_its_town_with_an_approximate_pin(searc
         ("8 rue de Paris st malo", "8 rue de Paris, Saint-Malo"),
         ("10905 boulevard Saint-Laurent, London", "10905 boulevard Saint-Laurent, London"),
         ("3819, avenue Calixa-Lavallée, London", "3819, avenue Calixa-Lavallée, London"),
+        ("3819 avenue Calixa, London (Ontario) N6A 3K7", "3819 avenue Calixa, London"),
         ("221B Baker Street, London", "221B Baker Street, London"),
         ("Stade, 5 rue Garibaldi, Vienne", "Stade, 5 rue Garibaldi, Vienne"),
         ("stade municipal vienne", "stade municipal, Vienne"),
@@ -84,3 +85,11 @@ async def test_town_selects_one_of_many_pitches_with_the_same_name(import_places
     results = await search_places("Boulodrome, St Malo", geohash=LYON_CELL)
 
     assert [(result["kind"], result["address"]) for result in results] == [("pitch", "Saint-Malo")]
+
+
+async def test_town_whose_name_holds_a_street_type_is_not_an_address(import_places, search_places):
+    await import_places("town,Cours-la-Ville,,,FR,46.1,4.32,")
+
+    results = await search_places("69470 Cours-la-Ville", geohash=LYON_CELL)
+
+    assert [(result["kind"], result["name"]) for result in results] == [("town", "Cours-la-Ville")]

@@ -30,13 +30,13 @@ class QueryParts(NamedTuple):
 
 
 def split_query(text: str) -> QueryParts:
-    """Split `text` at commas and around a postcode: "Vienne 38200, France" has two qualifiers."""
+    """Split `text` at commas, parentheses and a postcode: "Vienne 38200, France" has two qualifiers."""
     # North American house numbers are as long as postcodes: "10905, boulevard Saint-Laurent".
     if (match := _LEADING_NUMBER.match(text)) and is_street_address(match["street"]):
         parts = split_query(text[match.start("street") :])
         return parts._replace(subject=match["number"] + parts.subject)
     separated = _POSTCODE.sub(r",\g<0>,", text)
-    segments = [" ".join(segment.split()) for segment in separated.split(",") if split_words(segment)]
+    segments = [" ".join(segment.split()) for segment in re.split("[,()]", separated) if split_words(segment)]
     if len(segments) > 1 and segments[0].isdigit() and len(segments[0]) > 3:
         segments[:2] = segments[1], segments[0]
     elif len(segments) > 1 and _HOUSE_NUMBER.fullmatch("".join(split_words(segments[0]))):

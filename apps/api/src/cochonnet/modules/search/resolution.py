@@ -60,7 +60,12 @@ async def _resolve_qualified(search: NameSearch, parts: QueryParts) -> list[Matc
         return matches
     addresses, is_town_certain = await _find_addresses(search, parts)
     if is_street_address(parts.subject):
-        return addresses or _build_addresses(", ".join(parts.segments), await search.list_central_towns())
+        # A name can hold a street type: "69470 Cours-la-Ville".
+        return (
+            addresses
+            or _build_matches([candidate for candidate in candidates if candidate.is_exact])
+            or _build_addresses(", ".join(parts.segments), await search.list_central_towns())
+        )
     # "Toulouse 31500" names one town twice, and "Boulodrome, Ruoms" is the key of a pitch in its locality.
     subject_key = build_search_key(parts.subject)
     towns = [
