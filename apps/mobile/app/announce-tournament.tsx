@@ -1,1 +1,1 @@
-export { AnnounceTournamentScreen as default } from "@/screens/AnnounceTournamentScreen";
+export { AnnounceTournamentScreen as default } from "@/screens/lazyScreens";

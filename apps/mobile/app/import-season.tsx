@@ -1,1 +1,1 @@
-export { ImportSeasonScreen as default } from "@/screens/ImportSeasonScreen";
+export { ImportSeasonScreen as default } from "@/screens/lazyScreens";

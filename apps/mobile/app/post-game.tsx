@@ -1,1 +1,1 @@
-export { PostGameScreen as default } from "@/screens/PostGameScreen";
+export { PostGameScreen as default } from "@/screens/lazyScreens";

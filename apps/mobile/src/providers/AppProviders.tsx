@@ -3,8 +3,8 @@ import { useLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { Platform } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { GestureRoot } from "@/components/motion/GestureRoot";
 import { applyDeviceLanguage } from "@/i18n/setup";
 import { hydrateDeviceStores } from "@/stores/hydrateDeviceStores";
 import { fontSources } from "@/theme/fonts";
@@ -32,10 +32,10 @@ export function AppProviders({ children }: PropsWithChildren) {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider>
+    <ThemeProvider>
+      <GestureRoot>
         <QueryProvider>{children}</QueryProvider>
-      </ThemeProvider>
-    </GestureHandlerRootView>
+      </GestureRoot>
+    </ThemeProvider>
   );
 }

@@ -1,1 +1,1 @@
-export { EditGameScreen as default } from "@/screens/EditGameScreen";
+export { EditGameScreen as default } from "@/screens/lazyScreens";

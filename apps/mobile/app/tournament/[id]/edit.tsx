@@ -1,1 +1,1 @@
-export { EditTournamentScreen as default } from "@/screens/EditTournamentScreen";
+export { EditTournamentScreen as default } from "@/screens/lazyScreens";

@@ -1,11 +1,10 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
+import { PopIn } from "@/components/motion/PopIn";
 import { Text, Touchable } from "@/components/ui";
 import { createStyles, getTextScale, spacing } from "@/theme";
 
-const SPRING = { duration: 600, dampingRatio: 0.55 };
 const MAX_FOUR_COLUMN_TEXT_SCALE = 1.2;
 
 interface SeatTileProps extends PropsWithChildren {
@@ -20,18 +19,13 @@ interface SeatTileProps extends PropsWithChildren {
 }
 
 /** `children` is the round picture above the name. */
-export function SeatTile({ name, caption, isMuted, isNew, label, onPress, children }: SeatTileProps) {
+export function SeatTile({ name, caption, isMuted, isNew = false, label, onPress, children }: SeatTileProps) {
   const styles = useStyles();
-  const [initialScale] = useState(isNew ? 0.2 : 1);
-  const scale = useSharedValue(initialScale);
-  useEffect(() => {
-    if (initialScale < 1) scale.set(withSpring(1, SPRING));
-  }, [initialScale, scale]);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
   const content = (
     <>
-      <Animated.View style={[styles.picture, scaleStyle]}>{children}</Animated.View>
+      <PopIn isEnabled={isNew} style={styles.picture}>
+        {children}
+      </PopIn>
       <Text
         variant="captionStrong"
         color={isMuted ? "textMuted" : "text"}

@@ -1,4 +1,3 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +11,8 @@ import { MAP_BUTTONS_HEIGHT, MapButtons } from "./MapButtons";
 import { MapSearchBar } from "./MapSearchBar";
 import { ResultsMap } from "./ResultsMap";
 import { ResultsSheet } from "./ResultsSheet";
-import { SHEET_CORNER_RADIUS, SHEET_HANDLE_HEIGHT, sheetSurfaceProps } from "./SheetSurface";
+import { SHEET_CORNER_RADIUS } from "./SheetSurface";
+import { SummarySheet } from "./SummarySheet";
 
 const COLLAPSED_HEIGHT = { min: 170, max: 222, windowRatio: 0.27 };
 
@@ -50,19 +50,13 @@ export function PhoneMapLayout({ model }: { model: MapScreenModel }) {
         </View>
       )}
       {summaryItem ? (
-        <BottomSheet
-          {...sheetSurfaceProps}
-          enablePanDownToClose
-          animateOnMount={false}
-          onClose={selection.clear}
+        <SummarySheet
+          minHeight={collapsedHeight}
+          onHeightChange={setSummaryHeight}
+          onDismiss={selection.clear}
         >
-          <BottomSheetView
-            style={{ minHeight: collapsedHeight - SHEET_HANDLE_HEIGHT }}
-            onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)}
-          >
-            <ItemSummary item={summaryItem} onClose={selection.clear} />
-          </BottomSheetView>
-        </BottomSheet>
+          <ItemSummary item={summaryItem} onClose={selection.clear} />
+        </SummarySheet>
       ) : (
         <ResultsSheet model={model} collapsedHeight={collapsedHeight} topInset={topInset + searchBarHeight} />
       )}

@@ -1,6 +1,6 @@
 import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
-import type { FlatListProps } from "react-native";
+import type { FlatListProps, StyleProp, ViewStyle } from "react-native";
 
 import { Notice } from "@/components/ui";
 import type { MapScreenModel } from "@/hooks/map/useMapScreen";
@@ -14,6 +14,7 @@ interface ResultsListProps {
   model: MapScreenModel;
   /** A list inside the bottom sheet must be the sheet's own, to share its gestures. */
   List: ComponentType<FlatListProps<MapItem>>;
+  style?: StyleProp<ViewStyle>;
 }
 
 function renderCard({ item }: { item: MapItem }) {
@@ -21,7 +22,7 @@ function renderCard({ item }: { item: MapItem }) {
 }
 
 /** Lists what is in view, soonest first, or the items of the selected pitch. */
-export function ResultsList({ model: { results, selection }, List }: ResultsListProps) {
+export function ResultsList({ model: { results, selection }, List, style }: ResultsListProps) {
   const { t } = useTranslation(["map", "common"]);
   const styles = useStyles();
   const { items, clusters } = selection.pitchContent ?? results.visibleContent;
@@ -47,6 +48,7 @@ export function ResultsList({ model: { results, selection }, List }: ResultsList
       renderItem={renderCard}
       initialNumToRender={8}
       windowSize={5}
+      style={style}
       contentContainerStyle={styles.content}
       ListHeaderComponent={renderNotice()}
       ListEmptyComponent={clusteredCount > 0 ? null : <ResultsEmptyState results={results} />}

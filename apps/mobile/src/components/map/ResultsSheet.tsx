@@ -1,26 +1,15 @@
 import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useCallback, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { IconButton } from "@/components/ui";
 import { useAndroidBackButton } from "@/hooks/map/useAndroidBackButton";
-import type { MapScreenModel } from "@/hooks/map/useMapScreen";
-import { createStyles, spacing } from "@/theme";
 
 import { ResultsHeader } from "./ResultsHeader";
 import { ResultsList } from "./ResultsList";
+import { ResultsToggle } from "./ResultsToggle";
 import { sheetSurfaceProps } from "./SheetSurface";
-
-interface ResultsSheetProps {
-  model: MapScreenModel;
-  collapsedHeight: number;
-  /** The expanded sheet stops this far from the top of the screen. */
-  topInset: number;
-}
+import type { ResultsSheetProps } from "./sheetTypes";
 
 export function ResultsSheet({ model, collapsedHeight, topInset }: ResultsSheetProps) {
-  const { t } = useTranslation("map");
-  const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, "100%"], [collapsedHeight]);
@@ -40,12 +29,9 @@ export function ResultsSheet({ model, collapsedHeight, topInset }: ResultsSheetP
       <ResultsHeader
         model={model}
         trailing={
-          <IconButton
-            variant="plain"
-            icon={isExpanded ? "chevron-down" : "chevron-up"}
-            label={t(isExpanded ? "results.collapse" : "results.expand")}
+          <ResultsToggle
+            isExpanded={isExpanded}
             onPress={isExpanded ? collapseSheet : () => sheetRef.current?.expand()}
-            style={styles.toggle}
           />
         }
       />
@@ -53,5 +39,3 @@ export function ResultsSheet({ model, collapsedHeight, topInset }: ResultsSheetP
     </BottomSheet>
   );
 }
-
-const useStyles = createStyles(() => ({ toggle: { marginRight: -spacing.md } }));

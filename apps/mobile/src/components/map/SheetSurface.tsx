@@ -6,12 +6,12 @@ import { createStyles, floatingShadow, radius, spacing } from "@/theme";
 export const SHEET_CORNER_RADIUS = spacing.xxl;
 export const SHEET_HANDLE_HEIGHT = 12;
 
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
+export function SheetBackground({ style }: Pick<BottomSheetBackgroundProps, "style">) {
   const styles = useStyles();
   return <View pointerEvents="none" style={[style, styles.background]} />;
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   const styles = useStyles();
   return <View style={styles.handle} />;
 }

@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { invalidateListings } from "@/api/queryKeys";
 import {
@@ -86,7 +85,7 @@ export function SeasonPreviewStep({
       submitButton={submitButton}
       isScrollable={false}
     >
-      <FlashList
+      <FlatList
         data={rowsWithProblemsFirst}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         renderItem={({ item }) => <SeasonRowCard row={item} preview={preview} />}

@@ -8,7 +8,7 @@ import { Icon, Touchable } from "@/components/ui";
 import { useServices } from "@/providers/ServicesProvider";
 import { createStyles, floatingShadow, layout, radius, spacing, touchTarget } from "@/theme";
 
-import { PosterViewer } from "./PosterViewer";
+import { LazyPosterViewer } from "./LazyPosterViewer";
 
 /** An upright A4 sheet, assumed until the image has loaded. */
 const DEFAULT_ASPECT_RATIO = 210 / 297;
@@ -54,7 +54,7 @@ export function PosterHero({ name, posterUrl, thumbnailUrl, height }: PosterHero
           <Icon name="expand" size={18} color="white" />
         </View>
       </Touchable>
-      {isViewerOpen && <PosterViewer name={name} {...sources} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && <LazyPosterViewer name={name} {...sources} onClose={() => setIsViewerOpen(false)} />}
     </>
   );
 }

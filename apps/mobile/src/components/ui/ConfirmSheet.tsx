@@ -3,7 +3,7 @@ import type { PropsWithChildren } from "react";
 import { Button, type ButtonProps } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
-import type { SheetLifecycle } from "./useSheetMotion";
+import type { SheetLifecycle } from "./useSheetPresence";
 
 interface ConfirmSheetProps extends PropsWithChildren<SheetLifecycle> {
   title: string;

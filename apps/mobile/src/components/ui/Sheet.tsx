@@ -1,16 +1,16 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
-import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { GestureRoot } from "@/components/motion/GestureRoot";
+import { SlidingPanel } from "@/components/motion/SlidingPanel";
 import { createStyles, layout, radius, spacing, useIsWideLayout } from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { PinnedFooter } from "./PinnedFooter";
 import { Text } from "./Text";
-import { useSheetMotion, type SheetLifecycle } from "./useSheetMotion";
+import { useSheetPresence, type SheetLifecycle } from "./useSheetPresence";
 
 interface SheetProps extends PropsWithChildren<SheetLifecycle> {
   title: string;
@@ -23,8 +23,28 @@ export function Sheet({ title, children, footer, ...lifecycle }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const { isMounted, dragGesture, panelStyle, scrimStyle } = useSheetMotion(lifecycle);
+  const { isMounted, unmount } = useSheetPresence(lifecycle);
   if (!isMounted) return null;
+
+  const scrim = (
+    <View
+      aria-hidden
+      style={styles.scrim}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={lifecycle.onClose}
+    />
+  );
+  const header = (
+    <>
+      {!isWide && <View style={styles.handle} />}
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="heading" maxScale={1.4} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton label={t("actions.close")} icon="close" variant="plain" onPress={lifecycle.onClose} />
+      </View>
+    </>
+  );
   return (
     <Modal
       transparent
@@ -33,36 +53,19 @@ export function Sheet({ title, children, footer, ...lifecycle }: SheetProps) {
       aria-label={title}
       onRequestClose={lifecycle.onClose}
     >
-      <GestureHandlerRootView>
-        <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-          <View
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={lifecycle.onClose}
-          />
-        </Animated.View>
+      <GestureRoot>
         <KeyboardAvoidingView
           behavior="padding"
-          pointerEvents="box-none"
           style={[styles.positioner, isWide && styles.centered, { paddingTop: insets.top + spacing.xxl }]}
         >
-          <Animated.View style={[styles.panel, isWide && styles.dialog, panelStyle]}>
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false}>
-                {!isWide && <View style={styles.handle} />}
-                <View style={styles.header}>
-                  <Text role="heading" aria-level={2} variant="heading" maxScale={1.4} style={styles.title}>
-                    {title}
-                  </Text>
-                  <IconButton
-                    label={t("actions.close")}
-                    icon="close"
-                    variant="plain"
-                    onPress={lifecycle.onClose}
-                  />
-                </View>
-              </View>
-            </GestureDetector>
+          <SlidingPanel
+            isVisible={lifecycle.isVisible}
+            scrim={scrim}
+            header={header}
+            onDismiss={lifecycle.onClose}
+            onExited={unmount}
+            style={[styles.panel, isWide && styles.dialog]}
+          >
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
@@ -73,9 +76,9 @@ export function Sheet({ title, children, footer, ...lifecycle }: SheetProps) {
               {children}
             </ScrollView>
             {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
-          </Animated.View>
+          </SlidingPanel>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

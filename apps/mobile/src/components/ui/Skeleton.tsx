@@ -1,8 +1,8 @@
-import { useEffect, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 
+import { Pulse } from "@/components/motion/Pulse";
 import { createStyles, radius, spacing, useTheme } from "@/theme";
 
 import { Card } from "./Card";
@@ -22,20 +22,10 @@ export function Skeleton({ width = "100%", height, borderRadius = radius.sm }: S
 export function SkeletonGroup({ children, style }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
-  }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t("loading")}
-      style={[styles.group, style, pulseStyle]}
-    >
+    <Pulse accessible role="progressbar" aria-label={t("loading")} style={[styles.group, style]}>
       {children}
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -28,4 +28,4 @@ export { Text } from "./Text";
 export { TextField, type TextFieldProps } from "./TextField";
 export { Touchable } from "./Touchable";
 export { useSheet, type SheetController } from "./useSheet";
-export type { SheetLifecycle } from "./useSheetMotion";
+export type { SheetLifecycle } from "./useSheetPresence";

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import type { SheetLifecycle } from "./useSheetMotion";
+import type { SheetLifecycle } from "./useSheetPresence";
 
 export interface SheetController {
   /** Spread these on a `Sheet` or a `ConfirmSheet`. */

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { SwipeArea } from "@/components/motion/SwipeArea";
 import { Button } from "@/components/ui";
 import { createStyles } from "@/theme";
 
@@ -17,8 +17,6 @@ const CARDS = [
   { key: "tournaments", Scene: TournamentScene },
   { key: "post", Scene: PostScene }
 ] as const;
-
-const MIN_SWIPE_DISTANCE = 30;
 
 /** The three cards. Next and a swipe go forward; a swipe and Android's back button go back. */
 export function IntroductionStep({ onDone }: { onDone: () => void }) {
@@ -41,11 +39,6 @@ export function IntroductionStep({ onDone }: { onDone: () => void }) {
     return () => subscription.remove();
   }, [cardIndex]);
 
-  const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => moveBy(translationX < 0 ? 1 : -1));
-
   const footer = (
     <>
       <View style={styles.progressRow}>
@@ -56,16 +49,14 @@ export function IntroductionStep({ onDone }: { onDone: () => void }) {
     </>
   );
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.page}>
-        <WelcomeLayout
-          scene={<Scene />}
-          title={t(`cards.${key}.title`)}
-          message={t(`cards.${key}.message`)}
-          footer={footer}
-        />
-      </View>
-    </GestureDetector>
+    <SwipeArea onSwipe={(direction) => moveBy(direction === "left" ? 1 : -1)} style={styles.page}>
+      <WelcomeLayout
+        scene={<Scene />}
+        title={t(`cards.${key}.title`)}
+        message={t(`cards.${key}.message`)}
+        footer={footer}
+      />
+    </SwipeArea>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
-import Animated, { ZoomIn } from "react-native-reanimated";
 
+import { PopIn } from "@/components/motion/PopIn";
 import { createStyles } from "@/theme";
 
 /** Scenes are laid out in a square of this side, then scaled to the screen. */
@@ -17,10 +17,11 @@ interface SceneElementProps extends PropsWithChildren {
 
 export function SceneElement({ left, top, entranceIndex, children }: SceneElementProps) {
   const styles = useStyles();
-  const entering = entranceIndex === undefined ? undefined : ZoomIn.delay(entranceIndex * STAGGER_MS);
   return (
     <View style={[styles.element, { left, top }]}>
-      <Animated.View entering={entering}>{children}</Animated.View>
+      <PopIn isEnabled={entranceIndex !== undefined} delayMs={(entranceIndex ?? 0) * STAGGER_MS}>
+        {children}
+      </PopIn>
     </View>
   );
 }

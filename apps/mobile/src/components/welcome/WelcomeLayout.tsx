@@ -32,7 +32,7 @@ export function WelcomeLayout({
       {isWide && artwork}
       <View style={[styles.column, isWide && styles.wideColumn]}>
         {/* The tab stop lets a keyboard scroll text that contains no control. */}
-        <ScrollView tabIndex={0} bounces={false} style={isWide && styles.wideScroll}>
+        <ScrollView tabIndex={0} bounces={false} style={[styles.scroll, isWide && styles.wideScroll]}>
           {!isWide && artwork}
           <View style={styles.texts}>
             <Text role="heading" aria-level={1} aria-live="polite" variant="display" maxScale={1.3}>
@@ -54,6 +54,8 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   column: { flex: 1 },
   wideColumn: { justifyContent: "center", maxWidth: 430, marginHorizontal: "auto" },
+  // A browser would otherwise cancel a horizontal swipe that starts in the scroll view.
+  scroll: { touchAction: "pan-y pinch-zoom" },
   wideScroll: { flexGrow: 0 },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: spacing.sm }
