@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { TournamentDetailScreen } from "@/screens/TournamentDetailScreen";
+import { TournamentDetailScreen } from "@/screens/lazyScreens";
 
 export default function TournamentDetailRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
