@@ -75,7 +75,7 @@ export const games = {
   remove: {
     action: "Remove from the game",
     title: "Remove {{name}}?",
-    message: "{{name}} will be told. Any guests of theirs leave too.",
+    message: "{{name}} will be told, and cannot join this game again. Any guests of theirs leave too.",
     confirm: "Remove",
     dismiss: "Keep in the game"
   },

@@ -77,7 +77,8 @@ export const games: typeof english = {
   remove: {
     action: "Retirer de la partie",
     title: "Retirer {{name}} ?",
-    message: "Nous préviendrons {{name}}. Ses invités éventuels partent aussi.",
+    message:
+      "Nous préviendrons {{name}}, qui ne pourra plus rejoindre cette partie. Ses invités éventuels partent aussi.",
     confirm: "Retirer",
     dismiss: "Garder dans la partie"
   },
