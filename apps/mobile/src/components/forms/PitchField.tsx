@@ -6,10 +6,11 @@ import { View } from "react-native";
 import { MiniMap } from "@/components/map/MiniMap";
 import { PitchPickerModal } from "@/components/pitchPicker/PitchPickerModal";
 import { PitchPin } from "@/components/pitchPicker/PitchPin";
-import { Card, ListRow, Text } from "@/components/ui";
+import { Card, ListRow } from "@/components/ui";
 import { createStyles, spacing } from "@/theme";
 import type { Pitch } from "@/utilities/forms/pitch";
 
+import { ChangeLabel } from "./ChangeLabel";
 import { FieldSection } from "./FieldSection";
 
 const MAP_HEIGHT = 96;
@@ -37,11 +38,7 @@ export function PitchField({ isNameRequired }: PitchFieldProps) {
     ? {
         title: pitch.pitchName || pitch.address,
         subtitle: pitch.pitchName && pitch.address,
-        trailing: (
-          <Text variant="bodyStrong" color="accentText">
-            {t("change")}
-          </Text>
-        )
+        trailing: <ChangeLabel />
       }
     : {
         title: t("pitch.choose"),

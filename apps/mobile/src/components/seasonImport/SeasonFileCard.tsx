@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
-import { Card, ListRow, Text } from "@/components/ui";
+import { ChangeLabel } from "@/components/forms/ChangeLabel";
+import { Card, ListRow } from "@/components/ui";
 
 interface SeasonFileCardProps {
   fileName: string;
@@ -9,7 +8,6 @@ interface SeasonFileCardProps {
 }
 
 export function SeasonFileCard({ fileName, subtitle, onChange }: SeasonFileCardProps) {
-  const { t } = useTranslation("forms");
   return (
     <Card onPress={onChange}>
       <ListRow
@@ -17,11 +15,7 @@ export function SeasonFileCard({ fileName, subtitle, onChange }: SeasonFileCardP
         tone="tournament"
         title={fileName}
         subtitle={subtitle}
-        trailing={
-          <Text variant="bodyStrong" color="accentText">
-            {t("change")}
-          </Text>
-        }
+        trailing={<ChangeLabel />}
       />
     </Card>
   );

@@ -58,7 +58,7 @@ it("takes a search result when the map cannot be displayed", async () => {
   fireEvent(screen.getByTestId("map"), "error");
   await press("Town, pitch or address");
   fireEvent.changeText(screen.getByPlaceholderText(search.placeholder), "clos");
-  await press(/Clos Jouve.*Lyon/);
+  await press(/Clos Jouve/);
 
   await press("Use this pitch");
   await press("Post game");
