@@ -7,12 +7,11 @@ import { GoogleMapView } from "@/services/map/GoogleMapView.web";
 jest.mock("@/services/map/GoogleMarker", () => jest.requireActual("@/services/map/GoogleMarker.web"));
 jest.mock("@vis.gl/react-google-maps", () => {
   const { View } = jest.requireActual("react-native");
-  const createElementMock = (testID) => (props) => <View testID={testID} {...props} />;
   return {
-    APIProvider: createElementMock("provider"),
-    Map: createElementMock("map"),
-    AdvancedMarker: createElementMock("marker"),
-    Circle: createElementMock("circle")
+    APIProvider: (props) => <View testID="provider" {...props} />,
+    Map: (props) => <View testID="map" {...props} />,
+    AdvancedMarker: (props) => <View testID="marker" {...props} />,
+    Circle: (props) => <View testID="circle" {...props} />
   };
 });
 
