@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   ...productionConfig,
   icon: "../assets/images/icon.png",
   web: { ...productionConfig.web, favicon: "../assets/images/favicon.png" },
+  locales: {},
   plugins: [],
   extra: {
     hasGoogleMapsKey: {
