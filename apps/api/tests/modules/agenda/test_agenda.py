@@ -118,5 +118,5 @@ async def test_statement_count_is_independent_of_item_count(
 
     await get_agenda(user)
 
-    # The session, the entries, the games, the tournaments and the change marks.
-    assert len(executed_statements) == 5
+    # The session, the entries, the details and the change marks.
+    assert len(executed_statements) == 4

@@ -26,7 +26,11 @@ from cochonnet.modules.agenda.schemas import AgendaRole
 from cochonnet.modules.change_marks.models import ChangeKind, ChangeMark
 from cochonnet.modules.games.detail_repository import GAME_DETAILS
 from cochonnet.modules.games.models import Game, Participant
+from cochonnet.modules.tournaments.detail_repository import TOURNAMENT_DETAILS
 from cochonnet.modules.tournaments.models import Tournament, TournamentFollower
+
+# The kind and the id of an item.
+ItemKey = tuple[str, str]
 
 
 def _select_entries(*, is_past: bool) -> Select[str, str, datetime]:
@@ -64,11 +68,23 @@ def _select_entries(*, is_past: bool) -> Select[str, str, datetime]:
 
 _past_entries = _select_entries(is_past=True)
 _upcoming_entries = _select_entries(is_past=False)
-_game_details = select(
-    GAME_DETAILS.c.id,
-    func.coalesce(GAME_DETAILS.c.role, AgendaRole.REMOVED.value),
-    serialize_row(GAME_DETAILS),
-).where(GAME_DETAILS.c.id == any_(bindparam("game_ids", type_=ARRAY(Text))))
+_details = union_all(
+    select(
+        literal("game"),
+        GAME_DETAILS.c.id,
+        func.coalesce(GAME_DETAILS.c.role, AgendaRole.REMOVED.value),
+        serialize_row(GAME_DETAILS),
+    ).where(GAME_DETAILS.c.id == any_(bindparam("game_ids", type_=ARRAY(Text)))),
+    select(
+        literal("tournament"),
+        TOURNAMENT_DETAILS.c.id,
+        TOURNAMENT_DETAILS.c.role,
+        serialize_row(TOURNAMENT_DETAILS),
+    ).where(
+        TOURNAMENT_DETAILS.c.id == any_(bindparam("tournament_ids", type_=ARRAY(Text))),
+        TOURNAMENT_DETAILS.c.role.is_not(None),
+    ),
+)
 _unseen_changes = (
     select(ChangeMark.item_kind, ChangeMark.item_id, func.array_agg(ChangeMark.change))
     .where(ChangeMark.user_id == bindparam("user_id"))
@@ -84,16 +100,21 @@ async def list_entries(
     return (await session.execute(_past_entries if is_past else _upcoming_entries, parameters)).all()
 
 
-async def list_serialized_games(
-    session: AsyncSession, game_ids: list[str], *, viewer_id: UUID, now: datetime
-) -> Sequence[Row[str, str, str]]:
-    """Return `(id, AgendaRole, JSON of GameDetail)` rows."""
-    return (
-        await session.execute(_game_details, {"game_ids": game_ids, "viewer_id": viewer_id, "now": now})
-    ).all()
+async def list_serialized_details(
+    session: AsyncSession, keys: Sequence[ItemKey], *, viewer_id: UUID, now: datetime
+) -> dict[ItemKey, tuple[str, str]]:
+    """Return the AgendaRole and the detail's JSON for each of `keys`."""
+    parameters = {
+        "game_ids": [item_id for kind, item_id in keys if kind == "game"],
+        "tournament_ids": [item_id for kind, item_id in keys if kind == "tournament"],
+        "viewer_id": viewer_id,
+        "now": now,
+    }
+    rows = (await session.execute(_details, parameters)).all()
+    return {(kind, item_id): (role, detail) for kind, item_id, role, detail in rows}
 
 
-async def list_unseen_changes(session: AsyncSession, user_id: UUID) -> dict[tuple[str, str], list[str]]:
-    """Return the ChangeKind values of each `(kind, id)` that has any."""
+async def list_unseen_changes(session: AsyncSession, user_id: UUID) -> dict[ItemKey, list[str]]:
+    """Return the ChangeKind values of each item that has any."""
     rows = await session.execute(_unseen_changes, {"user_id": user_id})
     return {(kind, item_id): sorted(changes) for kind, item_id, changes in rows}

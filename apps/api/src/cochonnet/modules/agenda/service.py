@@ -1,6 +1,5 @@
 import json
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,13 +10,10 @@ from cochonnet.core.sql_json import join_json_array
 from cochonnet.modules.agenda import repository
 from cochonnet.modules.agenda.schemas import AgendaQuery, SeenItem
 from cochonnet.modules.change_marks.repository import delete_change_marks
-from cochonnet.modules.tournaments.details import list_tournament_details
 
 # Large, because the app schedules reminders and works offline from the first upcoming page.
 UPCOMING_PAGE_SIZE = 1000
 PAST_PAGE_SIZE = 30
-
-ItemKey = tuple[str, str]
 
 
 async def serialize_agenda(session: AsyncSession, user_id: UUID, query: AgendaQuery) -> str:
@@ -35,7 +31,7 @@ async def serialize_agenda(session: AsyncSession, user_id: UUID, query: AgendaQu
         next_cursor = encode_cursor(SortKey(last_entry.start_at, last_entry.id))
 
     keys = [(kind, item_id) for kind, item_id, _ in entries[:page_size]]
-    details = await _load_details(session, keys, viewer_id=user_id, now=now)
+    details = await repository.list_serialized_details(session, keys, viewer_id=user_id, now=now)
     changes = await repository.list_unseen_changes(session, user_id)
     # A key has no detail when a moderator hid the item between the statements.
     items = (_serialize_item(key[0], *details[key], changes.get(key)) for key in keys if key in details)
@@ -44,26 +40,6 @@ async def serialize_agenda(session: AsyncSession, user_id: UUID, query: AgendaQu
 
 async def mark_changes_seen(session: AsyncSession, user_id: UUID, items: Sequence[SeenItem]) -> None:
     await delete_change_marks(session, user_id=user_id, items=[(item.kind, item.id) for item in items])
-
-
-async def _load_details(
-    session: AsyncSession, keys: Sequence[ItemKey], *, viewer_id: UUID, now: datetime
-) -> dict[ItemKey, tuple[str, str]]:
-    """Return the viewer's role and the detail's JSON for each key."""
-    details: dict[ItemKey, tuple[str, str]] = {}
-    if game_ids := [item_id for kind, item_id in keys if kind == "game"]:
-        games = await repository.list_serialized_games(session, game_ids, viewer_id=viewer_id, now=now)
-        details |= {("game", game_id): (role, detail) for game_id, role, detail in games}
-    if tournament_ids := [item_id for kind, item_id in keys if kind == "tournament"]:
-        tournaments = await list_tournament_details(
-            session, tournament_ids=tournament_ids, viewer_id=viewer_id, now=now
-        )
-        details |= {
-            ("tournament", tournament.id): (tournament.role, tournament.model_dump_json(by_alias=True))
-            for tournament in tournaments
-            if tournament.role
-        }
-    return details
 
 
 def _serialize_item(kind: str, role: str, detail: str, changes: list[str] | None) -> str:

@@ -8,25 +8,27 @@ from cochonnet.modules.tournaments.posters.repository import build_url_column
 
 tournaments = Tournament.__table__.c
 
+# The fields of TournamentPin.
+PIN_COLUMNS = label_in_camel_case(
+    id=tournaments.id,
+    name=tournaments.name,
+    lat=tournaments.lat,
+    lng=tournaments.lng,
+    start_at=tournaments.start_at,
+    time_zone=tournaments.time_zone,
+    format=tournaments.format,
+    category=tournaments.category,
+    entry_fee=tournaments.entry_fee,
+    entry_fee_unit=tournaments.entry_fee_unit,
+    currency=tournaments.currency,
+    approved=tournaments.is_approved,
+    thumbnail_url=build_url_column(PosterRendition.THUMBNAIL),
+)
+
 TOURNAMENT_MAP_SOURCE = MapSource(
     name="tournaments",
     table=Tournament.__table__,
-    # The fields of TournamentPin.
-    pin_columns=label_in_camel_case(
-        id=tournaments.id,
-        name=tournaments.name,
-        lat=tournaments.lat,
-        lng=tournaments.lng,
-        start_at=tournaments.start_at,
-        time_zone=tournaments.time_zone,
-        format=tournaments.format,
-        category=tournaments.category,
-        entry_fee=tournaments.entry_fee,
-        entry_fee_unit=tournaments.entry_fee_unit,
-        currency=tournaments.currency,
-        approved=tournaments.is_approved,
-        thumbnail_url=build_url_column(PosterRendition.THUMBNAIL),
-    ),
+    pin_columns=PIN_COLUMNS,
     conditions=[
         IS_LISTED,
         tournaments.category == any_(bindparam("categories", type_=ARRAY(Text))),
