@@ -1,4 +1,5 @@
 import hmac
+from functools import cache
 
 import jwt
 from pydantic import SecretStr
@@ -11,5 +12,6 @@ def derive_key(secret_key: SecretStr, purpose: str) -> bytes:
     return hmac.digest(secret_key.get_secret_value().encode(), purpose.encode(), "sha256")
 
 
+@cache
 def derive_signing_key(secret_key: SecretStr, purpose: str) -> jwt.Key:
     return jwt.Key.load(derive_key(secret_key, purpose).hex(), HMAC_ALGORITHM)

@@ -11,6 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cochonnet.modules.geocoding.models import Place, PlaceKey
 from cochonnet.modules.geocoding.records import POSTED_SOURCE, KeyKind, KeyRecord, PlaceRecord
 
+# Built once, and run without the ORM's bulk insert, because every post executes them.
+_INSERT_PLACE = (
+    insert(Place).on_conflict_do_nothing().returning(Place.id).execution_options(dml_strategy="raw")
+)
+_INSERT_KEY = insert(PlaceKey).execution_options(dml_strategy="raw")
+
 
 async def delete_source(session: AsyncSession, source: str) -> None:
     await session.execute(delete(PlaceKey).where(PlaceKey.source == source))
@@ -25,9 +31,8 @@ async def delete_posted_places(session: AsyncSession, place_ids: list[int]) -> N
 
 async def insert_place(session: AsyncSession, place: PlaceRecord, keys: list[KeyRecord]) -> None:
     """Insert `place` and `keys`, unless a place has its id already."""
-    statement = insert(Place).values(place._asdict()).on_conflict_do_nothing().returning(Place.id)
-    if await session.scalar(statement) and keys:
-        await session.execute(insert(PlaceKey).values([key._asdict() for key in keys]))
+    if await session.scalar(_INSERT_PLACE, place._asdict()) and keys:
+        await session.execute(_INSERT_KEY, [key._asdict() for key in keys])
 
 
 async def copy_records(session: AsyncSession, places: list[PlaceRecord], keys: list[KeyRecord]) -> None:

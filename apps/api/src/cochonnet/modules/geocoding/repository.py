@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import BigInteger, Double, Row, Select, Text, any_, func, literal, select, true
+from sqlalchemy import BigInteger, Double, Row, Select, Text, any_, bindparam, func, literal, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
@@ -15,6 +15,35 @@ PLACE_COLUMNS = [Place.__table__.c[field] for field in PlaceRecord._fields]
 
 _NEIGHBOUR_COUNT = 10
 _MAX_HOMONYM_COUNT = 200
+
+
+def _select_towns_by_distance(lat: object, lng: object) -> Select[*tuple[Any, ...]]:
+    """Order by distance in degrees, which the GiST index answers and which is close enough at this range."""
+    distance = func.point(Place.lng, Place.lat).op("<->")(func.point(lng, lat))
+    return select(*PLACE_COLUMNS).where(IS_TOWN).order_by(distance)
+
+
+def _select_towns_by_keys() -> Select[*tuple[Any, ...]]:
+    sought = func.unnest(bindparam("keys", type_=ARRAY(Text))).table_valued("key").render_derived()
+    homonyms = (
+        select(PlaceKey.key, PlaceKey.place_id)
+        .where(PlaceKey.key == sought.c.key, PlaceKey.kind != KeyKind.INNER_WORD)
+        .order_by(PlaceKey.population.desc())
+        .limit(_MAX_HOMONYM_COUNT)
+        .lateral()
+    )
+    return (
+        select(*PLACE_COLUMNS, homonyms.c.key)
+        .select_from(sought.join(homonyms, true()).join(Place, Place.id == homonyms.c.place_id))
+        .where(IS_TOWN)
+    )
+
+
+# Built once, because posts and searches run them.
+_NEAREST_TOWNS = _select_towns_by_distance(
+    bindparam("lat", type_=Double), bindparam("lng", type_=Double)
+).limit(bindparam("limit"))
+_TOWNS_BY_KEYS = _select_towns_by_keys()
 
 
 def to_place_record(row: Row[*tuple[Any, ...]]) -> PlaceRecord:
@@ -34,7 +63,7 @@ async def list_existing_ids(session: AsyncSession, place_ids: list[int]) -> set[
 async def list_nearest_towns(
     session: AsyncSession | AsyncConnection, point: Point, *, limit: int
 ) -> list[PlaceRecord]:
-    rows = await session.execute(_select_towns_by_distance(point.lat, point.lng).limit(limit))
+    rows = await session.execute(_NEAREST_TOWNS, {**point._asdict(), "limit": limit})
     return sorted(map(to_place_record, rows), key=lambda town: calculate_distance_km(point, town))
 
 
@@ -66,19 +95,7 @@ async def list_towns_by_keys(
     session: AsyncSession | AsyncConnection, keys: list[str]
 ) -> list[tuple[str, PlaceRecord]]:
     """Return each pair of a key and a town whose name, alias or postcode has exactly that key."""
-    sought = func.unnest(literal(keys, ARRAY(Text))).table_valued("key").render_derived()
-    homonyms = (
-        select(PlaceKey.key, PlaceKey.place_id)
-        .where(PlaceKey.key == sought.c.key, PlaceKey.kind != KeyKind.INNER_WORD)
-        .order_by(PlaceKey.population.desc())
-        .limit(_MAX_HOMONYM_COUNT)
-        .lateral()
-    )
-    rows = await session.execute(
-        select(*PLACE_COLUMNS, homonyms.c.key)
-        .select_from(sought.join(homonyms, true()).join(Place, Place.id == homonyms.c.place_id))
-        .where(IS_TOWN)
-    )
+    rows = await session.execute(_TOWNS_BY_KEYS, {"keys": keys})
     return [(row.key, to_place_record(row)) for row in rows]
 
 
@@ -86,9 +103,3 @@ async def find_largest_town(session: AsyncSession, country_code: str) -> PlaceRe
     statement = select(*PLACE_COLUMNS).where(IS_TOWN, Place.country_code == country_code)
     row = (await session.execute(statement.order_by(Place.population.desc()).limit(1))).first()
     return to_place_record(row) if row else None
-
-
-def _select_towns_by_distance(lat: object, lng: object) -> Select[*tuple[Any, ...]]:
-    """Order by distance in degrees, which the GiST index answers and which is close enough at this range."""
-    distance = func.point(Place.lng, Place.lat).op("<->")(func.point(lng, lat))
-    return select(*PLACE_COLUMNS).where(IS_TOWN).order_by(distance)

@@ -83,8 +83,9 @@ def _build_prefix_statement() -> Select[*tuple[Any, ...]]:
 
 
 def _build_typo_statement() -> Select[*tuple[Any, ...]]:
+    # The driver encodes one string much faster than an array of hundreds. Keys hold no spaces.
     variants = (
-        func.unnest(bindparam("variants", type_=ARRAY(Text)))
+        func.unnest(func.string_to_array(bindparam("variants", type_=Text), " "))
         .table_valued(column("variant", Text))
         .render_derived()
     )
@@ -117,7 +118,7 @@ async def list_typo_candidates(
     connection: AsyncConnection, *, variants: list[str], match_prefixes: bool
 ) -> list[Candidate]:
     range_end = _LAST_CHARACTER if match_prefixes else _FIRST_CHARACTER
-    parameters = {"variants": variants, "range_end": range_end}
+    parameters = {"variants": " ".join(variants), "range_end": range_end}
     rows = await connection.execute(_TYPO_STATEMENT, parameters)
     return [_to_candidate(row, has_typo=True) for row in rows]
 
