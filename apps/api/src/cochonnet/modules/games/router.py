@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Request, Response
 
 from cochonnet.core.dependencies import DbSession, ReadConnection
 from cochonnet.core.errors import UnauthorizedError, describe_errors
@@ -18,21 +16,27 @@ from cochonnet.modules.games.schemas import (
     GameMapResult,
     GameUpdate,
 )
-from cochonnet.modules.map_query.dependencies import AppClusterCache, provide_cluster_cache
+from cochonnet.modules.map_query.dependencies import get_cluster_cache, provide_cluster_cache
+from cochonnet.modules.map_query.query_parser import MapQueryParser
 from cochonnet.modules.users.dependencies import CurrentUser, OptionalUser, OptionalUserId
+
+MAP_QUERY_PARSER = MapQueryParser(GameMapQuery)
 
 router = APIRouter(tags=["games"], lifespan=provide_cluster_cache)
 
 
-@router.get("/games", response_model=GameMapResult, responses=describe_errors(UnauthorizedError))
-async def list_games(
-    query: Annotated[GameMapQuery, Query()],
-    viewer_id: OptionalUserId,
-    connection: ReadConnection,
-    cluster_cache: AppClusterCache,
-) -> Response:
+@router.get(
+    "/games",
+    response_model=GameMapResult,
+    responses=describe_errors(UnauthorizedError),
+    openapi_extra=MAP_QUERY_PARSER.openapi_extra,
+)
+async def list_games(request: Request, viewer_id: OptionalUserId, connection: ReadConnection) -> Response:
     """List the upcoming games in `bounds`. With a token, those of blocked organizers are left out."""
-    body = await query_game_map(connection, query, viewer_id=viewer_id, cluster_cache=cluster_cache)
+    query = MAP_QUERY_PARSER.parse_query(request)
+    body = await query_game_map(
+        connection, query, viewer_id=viewer_id, cluster_cache=get_cluster_cache(request)
+    )
     return Response(body, media_type="application/json")
 
 

@@ -1,12 +1,11 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Request, Response
 
 from cochonnet.core.dependencies import AppSettings, DbSession, ReadConnection
 from cochonnet.core.errors import UnauthorizedError, describe_errors
 from cochonnet.core.idempotency import IdempotencyKey
 from cochonnet.core.item_id import ItemId
-from cochonnet.modules.map_query.dependencies import AppClusterCache, provide_cluster_cache
+from cochonnet.modules.map_query.dependencies import get_cluster_cache, provide_cluster_cache
+from cochonnet.modules.map_query.query_parser import MapQueryParser
 from cochonnet.modules.tournaments import announcing, errors, schemas, service
 from cochonnet.modules.tournaments.details import get_tournament_detail
 from cochonnet.modules.tournaments.forms import CreateForm, UpdateForm
@@ -17,21 +16,20 @@ from cochonnet.modules.users.dependencies import WRITE_ERRORS, CurrentUser, Opti
 
 CHANGE_ERRORS = (*WRITE_ERRORS, errors.TournamentNotFoundError)
 STATE_ERRORS = (errors.TournamentCancelledError, errors.TournamentPastError)
+MAP_QUERY_PARSER = MapQueryParser(schemas.TournamentMapQuery)
 
 router = APIRouter(tags=["tournaments"], lifespan=provide_cluster_cache)
 router.include_router(posters_router)
 
 
-@router.get("/tournaments", response_model=schemas.TournamentMapResult)
-async def list_tournaments(
-    query: Annotated[schemas.TournamentMapQuery, Query()],
-    connection: ReadConnection,
-    cluster_cache: AppClusterCache,
-) -> Response:
+@router.get(
+    "/tournaments", response_model=schemas.TournamentMapResult, openapi_extra=MAP_QUERY_PARSER.openapi_extra
+)
+async def list_tournaments(request: Request, connection: ReadConnection) -> Response:
     """List the upcoming tournaments in `bounds`."""
-    return Response(
-        await query_tournament_map(connection, query, cluster_cache), media_type="application/json"
-    )
+    query = MAP_QUERY_PARSER.parse_query(request)
+    body = await query_tournament_map(connection, query, get_cluster_cache(request))
+    return Response(body, media_type="application/json")
 
 
 @router.post("/tournaments", status_code=201, responses=describe_errors(*CHANGE_ERRORS, *STATE_ERRORS))
