@@ -4,13 +4,8 @@ import { getSessionToken } from "@/stores/sessionStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 import { createProfile } from "../../dev/inMemoryApi/factories";
-import { advanceTime, renderApp } from "../support/renderApp";
-
-async function pressButton(name) {
-  const buttons = await screen.findAllByRole("button", { name });
-  fireEvent.press(buttons.at(-1));
-  await advanceTime(0);
-}
+import { pressButton } from "../support/pressButton";
+import { renderApp } from "../support/renderApp";
 
 async function submitName(typedName) {
   await pressButton(/Signed in with Google/);
@@ -82,7 +77,8 @@ describe("AccountScreen", () => {
     act(() => api.setReachable(isReachable));
 
     await pressButton("Sign out");
-    await pressButton("Sign out");
+    const [, confirmButton] = screen.getAllByRole("button", { name: "Sign out" });
+    fireEvent.press(confirmButton);
 
     expect(await screen.findByText("You are not signed in")).toBeOnTheScreen();
     expect(getSessionToken()).toBeNull();

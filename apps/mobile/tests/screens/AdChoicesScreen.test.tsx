@@ -4,8 +4,6 @@ import { Linking } from "react-native";
 import { createFakeAds } from "../../dev/ads/createFakeAds";
 import { renderApp } from "../support/renderApp";
 
-jest.mocked(Linking.openURL).mockResolvedValue(true);
-
 describe("AdChoicesScreen", () => {
   it("is off before the user has answered", async () => {
     await renderApp({ url: "/ad-choices" });

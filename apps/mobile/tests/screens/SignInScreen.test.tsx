@@ -3,12 +3,8 @@ import { Button } from "react-native";
 
 import { createInMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
 import { createProfile } from "../../dev/inMemoryApi/factories";
-import { advanceTime, renderApp } from "../support/renderApp";
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await advanceTime(0);
-}
+import { pressButton } from "../support/pressButton";
+import { renderApp } from "../support/renderApp";
 
 async function openSignIn(options = {}) {
   const app = await renderApp({ url: "/account", ...options });

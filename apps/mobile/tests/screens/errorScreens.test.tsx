@@ -1,13 +1,10 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
+import { pressButton } from "../support/pressButton";
 import { renderApp } from "../support/renderApp";
 
 function CrashingButtons(): never {
   throw new Error("Render failed");
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("NotFoundScreen leads to the map", async () => {

@@ -4,8 +4,6 @@ import { Linking } from "react-native";
 import { setDeviceLocale } from "../support/deviceLocale";
 import { renderApp } from "../support/renderApp";
 
-jest.mocked(Linking.openURL).mockResolvedValue(true);
-
 describe("HelpScreen", () => {
   it("shows an answer when its question is tapped", async () => {
     await renderApp({ url: "/help" });

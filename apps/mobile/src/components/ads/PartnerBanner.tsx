@@ -30,7 +30,7 @@ export function PartnerBanner() {
 
   if (!isSuccess || !ad) return <MakerBanner />;
   const picture = ad.imageUrl ? (
-    <Image source={ad.imageUrl} alt="" style={styles.image} />
+    <Image source={ad.imageUrl} accessibilityLabel="" style={styles.image} />
   ) : (
     <IconTile icon="megaphone" tone="tournament" size={BANNER_PICTURE_SIZE} />
   );

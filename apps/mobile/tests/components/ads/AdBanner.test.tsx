@@ -20,8 +20,6 @@ async function renderBanner(adConsent, fetchAd = async () => AD, adsOverrides = 
   return source;
 }
 
-jest.mocked(Linking.openURL).mockResolvedValue(true);
-
 describe("AdBanner", () => {
   it.each(["unknown", "declined"])("never calls AdSource while consent is %s", async (adConsent) => {
     const source = await renderBanner(adConsent);

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { useSettingsStore } from "@/stores/settingsStore";
 
+import { pressButton } from "../../support/pressButton";
 import { renderApp } from "../../support/renderApp";
 
 const FIRST_CARD_TITLE = "Find a game, wherever you are";
@@ -13,10 +14,6 @@ async function renderFirstLaunch({ url = "/", isLocationGranted = true } = {}) {
   };
   await renderApp({ url, settings: { hasSeenWelcome: false }, services: { location } });
   return location;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("Welcome", () => {
