@@ -14,8 +14,7 @@ from cochonnet.modules.games.errors import (
     NotOrganizerError,
 )
 from cochonnet.modules.games.models import Game
-from cochonnet.modules.games.removal_repository import has_removal
-from cochonnet.modules.users.block_repository import has_block_between
+from cochonnet.modules.games.removal_repository import is_user_excluded
 
 
 async def lock_game(session: AsyncSession, game_id: str) -> Game:
@@ -35,9 +34,7 @@ async def lock_organized_game(session: AsyncSession, game_id: str, *, user_id: U
 async def lock_joinable_game(session: AsyncSession, game_id: str, *, user_id: UUID) -> Game:
     game = await lock_game(session, game_id)
     require_scheduled(game)
-    if game.organizer_id and await has_block_between(session, game.organizer_id, user_id):
-        raise GameUnavailableError
-    if await has_removal(session, game_id=game.id, user_id=user_id):
+    if await is_user_excluded(session, game, user_id=user_id):
         raise GameUnavailableError
     return game
 

@@ -13,7 +13,7 @@ QueryT = TypeVar("QueryT", bound=MapQuery)
 class MapQueryParser(Generic[QueryT]):
     """Validates the query string with `model`, and describes it for the route's `openapi_extra`.
 
-    FastAPI's `Query()` inspects every annotation on every request: a fifth of a city query's CPU time.
+    FastAPI's `Query()` inspects every annotation on every request: a quarter of a city query's profile.
     """
 
     def __init__(self, model: type[QueryT]) -> None:

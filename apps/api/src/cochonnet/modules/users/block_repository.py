@@ -7,12 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from cochonnet.modules.users.models import User, UserBlock
 
-SELECT_BLOCK_BETWEEN = select(
-    exists().where(
-        or_(
-            (UserBlock.blocker_id == bindparam("user_id")) & (UserBlock.blocked_id == bindparam("other_id")),
-            (UserBlock.blocker_id == bindparam("other_id")) & (UserBlock.blocked_id == bindparam("user_id")),
-        )
+# Whether either of the bound `user_id` and `other_id` has blocked the other.
+HAS_BLOCK_BETWEEN = exists().where(
+    or_(
+        (UserBlock.blocker_id == bindparam("user_id")) & (UserBlock.blocked_id == bindparam("other_id")),
+        (UserBlock.blocker_id == bindparam("other_id")) & (UserBlock.blocked_id == bindparam("user_id")),
     )
 )
 
@@ -20,11 +19,6 @@ SELECT_BLOCK_BETWEEN = select(
 def select_blocked_user_ids(blocker_id: UUID) -> Select[UUID]:
     """Build the subquery of the users that blocker_id has blocked."""
     return select(UserBlock.blocked_id).where(UserBlock.blocker_id == blocker_id)
-
-
-async def has_block_between(session: AsyncSession, user_id: UUID, other_id: UUID) -> bool:
-    """Return whether either user has blocked the other."""
-    return bool(await session.scalar(SELECT_BLOCK_BETWEEN, {"user_id": user_id, "other_id": other_id}))
 
 
 async def list_blocked_users(session: AsyncSession, blocker_id: UUID) -> Sequence[User]:
