@@ -28,6 +28,8 @@ async def api_urls(settings, tmp_path_factory):
     environment = build_environment(
         settings.database_url,
         SECRET_KEY=settings.secret_key.get_secret_value(),
+        # Leaves room under PostgreSQL's max_connections for the tests that run in parallel.
+        DATABASE_POOL_SIZE="5",
         DATABASE_TIMEOUT_SECONDS=str(WAIT_TIMEOUT_SECONDS),
         DATABASE_STATEMENT_TIMEOUT_SECONDS=str(WAIT_TIMEOUT_SECONDS),
         **{name: value for name, value in os.environ.items() if name.startswith("PG")},
