@@ -5,7 +5,11 @@ import { lazy, type ComponentType } from "react";
 type Screens = typeof import("./chunkedScreens");
 
 function createLazyScreen<Props extends object>(selectScreen: (screens: Screens) => ComponentType<Props>) {
-  return lazy(async () => ({ default: selectScreen(await import("./chunkedScreens")) }));
+  const Screen = lazy(async () => ({ default: selectScreen(await import("./chunkedScreens")) }));
+  // Expo Router loads a route with `lazy` too, and React rejects a lazy component that resolves to another.
+  return function LazyScreen(props: Props) {
+    return <Screen {...props} />;
+  };
 }
 
 export const AnnounceTournamentScreen = createLazyScreen((screens) => screens.AnnounceTournamentScreen);
