@@ -2,7 +2,8 @@ import { spawnSync } from "node:child_process";
 
 import which from "which";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell opens a page for a fraction of the CPU time, so it comes first.
+const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export function exitWithMessage(message: string): never {
   console.error(message);
