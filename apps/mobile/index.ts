@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "@/preloadRoutes";
 
 import { ctx as routes } from "expo-router/_ctx";
 
