@@ -79,3 +79,17 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() }
 }));
+
+// The shipped mock never calls `onDismiss`, which iOS does once `visible` has turned false.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { Component, createElement } = jest.requireActual("react");
+  class Modal extends Component {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+    render() {
+      return this.props.visible === false ? null : createElement("Modal", this.props);
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

@@ -42,6 +42,8 @@ export function DetailLayout({ hero, footer, sideMap, title, onOpenOptions, chil
           onOpenOptions={onOpenOptions}
         />
         <ScrollView
+          // The default would take the first tap from a sheet among `children` while its keyboard is open.
+          keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) =>
             setIsScrolled(nativeEvent.contentOffset.y > heroHeight - TOP_BAR_HEIGHT)

@@ -19,11 +19,8 @@ export function SlidingPanel(props: SlidingPanelProps) {
     if (isVisible) {
       offset.set(withSpring(0, SPRING));
     } else {
-      offset.set(
-        withTiming(windowHeight, { duration: SLIDE.exitDurationMs }, (isFinished) => {
-          if (isFinished) scheduleOnRN(onExited);
-        })
-      );
+      // Also called when a drag interrupts the exit: a sheet that is not visible could not be closed again.
+      offset.set(withTiming(windowHeight, { duration: SLIDE.exitDurationMs }, () => scheduleOnRN(onExited)));
     }
   }, [isVisible, offset, onExited, windowHeight]);
 

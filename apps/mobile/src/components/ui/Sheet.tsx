@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GestureRoot } from "@/components/motion/GestureRoot";
@@ -8,7 +8,9 @@ import { SlidingPanel } from "@/components/motion/SlidingPanel";
 import { createStyles, layout, radius, spacing, useIsWideLayout } from "@/theme";
 
 import { IconButton } from "./IconButton";
+import { ModalWindow } from "./ModalWindow";
 import { PinnedFooter } from "./PinnedFooter";
+import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 import { useSheetPresence, type SheetLifecycle } from "./useSheetPresence";
 
@@ -23,15 +25,21 @@ export function Sheet({ title, children, footer, ...lifecycle }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const { isMounted, unmount } = useSheetPresence(lifecycle);
-  if (!isMounted) return null;
+  const { isMounted, unmount } = useSheetPresence(lifecycle.isVisible);
+
+  // A tap outside is the usual way to hide the keyboard, and must not discard the typed text.
+  function handleScrimPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else lifecycle.onClose();
+  }
 
   const scrim = (
     <View
       aria-hidden
+      testID="sheet-scrim"
       style={styles.scrim}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={lifecycle.onClose}
+      onResponderRelease={handleScrimPress}
     />
   );
   const header = (
@@ -46,16 +54,17 @@ export function Sheet({ title, children, footer, ...lifecycle }: SheetProps) {
     </>
   );
   return (
-    <Modal
+    <ModalWindow
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+      isVisible={isMounted}
       aria-label={title}
       onRequestClose={lifecycle.onClose}
+      onClosed={lifecycle.onClosed}
     >
       <GestureRoot>
         <KeyboardAvoidingView
           behavior="padding"
+          onAccessibilityEscape={lifecycle.onClose}
           style={[styles.positioner, isWide && styles.centered, { paddingTop: insets.top + spacing.xxl }]}
         >
           <SlidingPanel
@@ -66,20 +75,12 @@ export function Sheet({ title, children, footer, ...lifecycle }: SheetProps) {
             onExited={unmount}
             style={[styles.panel, isWide && styles.dialog]}
           >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) }
-              ]}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView bottomInset={footer ? 0 : insets.bottom}>{children}</SheetScrollView>
             {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
           </SlidingPanel>
         </KeyboardAvoidingView>
       </GestureRoot>
-    </Modal>
+    </ModalWindow>
   );
 }
 
@@ -110,6 +111,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: layout.gutter,
     paddingRight: spacing.xs
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingTop: spacing.xs }
+  title: { flex: 1, paddingVertical: spacing.sm }
 }));

@@ -13,6 +13,7 @@ export { IconButton } from "./IconButton";
 export { IconTile } from "./IconTile";
 export { Illustration } from "./Illustration";
 export { ListRow } from "./ListRow";
+export { ModalWindow } from "./ModalWindow";
 export { Notice } from "./Notice";
 export { OfflineBanner } from "./OfflineBanner";
 export { PinnedFooter } from "./PinnedFooter";

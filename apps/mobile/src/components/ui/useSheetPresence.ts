@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useCallback, useState } from "react";
 
 export interface SheetLifecycle {
   isVisible: boolean;
@@ -9,17 +9,9 @@ export interface SheetLifecycle {
 }
 
 /** Keeps a sheet mounted from the moment it is visible until its exit animation calls `unmount`. */
-export function useSheetPresence({ isVisible, onClosed }: SheetLifecycle) {
+export function useSheetPresence(isVisible: boolean) {
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
   const unmount = useCallback(() => setIsMounted(false), []);
-
-  const wasMounted = useRef(isMounted);
-  const notifyClosed = useEffectEvent(() => onClosed?.());
-  useEffect(() => {
-    if (wasMounted.current && !isMounted) notifyClosed();
-    wasMounted.current = isMounted;
-  }, [isMounted]);
-
   return { isMounted, unmount };
 }

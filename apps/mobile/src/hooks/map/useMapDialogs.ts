@@ -21,7 +21,12 @@ export function useMapDialogs(): MapDialogs {
   const filters = useSheet();
   const places = useSheet();
   const post = useSheet();
-  const locator = useLocateDevice(places.open);
   const [placeToSave, setPlaceToSave] = useState<Coordinates | null>(null);
+  const hasOpenDialog =
+    placeToSave !== null || [search, filters, post].some((each) => each.sheetProps.isVisible);
+  // Locating can fail many seconds after the tap, and iOS cannot present two windows from one screen.
+  const locator = useLocateDevice(() => {
+    if (!hasOpenDialog) places.open();
+  });
   return { search, filters, places, post, locator, placeToSave, setPlaceToSave };
 }
