@@ -1,5 +1,7 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 
+import { announceOnIos } from "@/services/announceOnIos";
 import { createStyles, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -7,6 +9,10 @@ import { Text } from "./Text";
 
 export function FieldError({ message }: { message?: string }) {
   const styles = useStyles();
+  useEffect(() => {
+    if (message) announceOnIos(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>

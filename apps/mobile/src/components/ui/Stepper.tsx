@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { announceOnIos } from "@/services/announceOnIos";
 import { createStyles, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
@@ -18,6 +19,12 @@ interface StepperProps {
 export function Stepper({ label, description, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    announceOnIos(String(nextValue));
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.row}>
       <View style={styles.texts}>
@@ -33,7 +40,7 @@ export function Stepper({ label, description, value, min, max, onChange }: Stepp
           label={t("stepper.decrease", { label })}
           icon="remove"
           isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
         <Text variant="subheading" aria-live="polite" isCentered style={styles.value}>
           {value}
@@ -42,7 +49,7 @@ export function Stepper({ label, description, value, min, max, onChange }: Stepp
           label={t("stepper.increase", { label })}
           icon="add"
           isDisabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </View>

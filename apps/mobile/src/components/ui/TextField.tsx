@@ -22,7 +22,7 @@ export function TextField({ label, hint, error, multiline, ...inputProps }: Text
       <SectionLabel>{label}</SectionLabel>
       <TextInput
         aria-label={label}
-        accessibilityHint={hint}
+        accessibilityHint={error ?? hint}
         multiline={multiline}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}

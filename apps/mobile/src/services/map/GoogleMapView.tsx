@@ -20,9 +20,6 @@ export function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   // The camera that a native view starts from, whether it is not ready yet or is being recreated.
   const [camera, setCamera] = useState(props.initialCamera);
-  // Android throws when `mapPadding` is set on a view whose map is not ready.
-  const [readyColorScheme, setReadyColorScheme] = useState<string | null>(null);
-  const padding = { top: 0, left: 0, right: 0, bottom: bottomOverdraw };
 
   useImperativeHandle(ref, () => ({
     moveCamera(nextCamera) {
@@ -39,11 +36,6 @@ export function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
     props.onCameraSettle?.(settledCamera);
   }
 
-  function handleReady(): void {
-    setReadyColorScheme(colorScheme);
-    mapRef.current?.setCamera(convertToNativeCamera(camera));
-  }
-
   function handlePress({ nativeEvent }: MapPressEvent): void {
     // A marker press also reaches the map's handler.
     if (nativeEvent.action !== "marker-press") props.onPress?.(convertToCoordinates(nativeEvent.coordinate));
@@ -56,7 +48,10 @@ export function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={[StyleSheet.absoluteFill, { bottom: -bottomOverdraw }]}
-      {...(readyColorScheme === colorScheme && { mapPadding: padding })}
+      mapPadding={{ top: 0, left: 0, right: 0, bottom: bottomOverdraw }}
+      // Native markers take no accessible name, so screen readers use the list or the chips beside the map.
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
       userInterfaceStyle={colorScheme}
       initialCamera={convertToNativeCamera(camera)}
       scrollEnabled={!isStatic}
@@ -65,7 +60,8 @@ export function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={handleReady}
+      // Android calls this again after another screen has covered the map.
+      onMapReady={() => mapRef.current?.setCamera(convertToNativeCamera(camera))}
       onRegionChangeComplete={() => void reportCamera()}
       onPress={handlePress}
       onLongPress={({ nativeEvent }) => props.onLongPress?.(convertToCoordinates(nativeEvent.coordinate))}

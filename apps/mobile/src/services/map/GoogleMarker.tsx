@@ -21,8 +21,6 @@ export const GoogleMarker = memo(function GoogleMarker({ marker, onPress }: Mark
 
   return (
     <Marker
-      accessibilityLabel={marker.label}
-      accessibilityRole={marker.isDecorative ? "image" : "button"}
       anchor={CENTER_ANCHOR}
       coordinate={convertToLatLng(marker.coordinates)}
       onPress={() => onPress?.(marker.id)}

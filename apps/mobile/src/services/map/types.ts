@@ -6,7 +6,7 @@ import type { MapCamera } from "@/utilities/map/viewport";
 export interface MapMarker {
   id: string;
   coordinates: Coordinates;
-  /** Accessible name. */
+  /** Accessible name, in a browser. */
   label: string;
   /** Drawn centered on `coordinates`. */
   content: ReactNode;

@@ -30,8 +30,9 @@ function createMap(props) {
   return <GoogleMapView initialCamera={{ center: LYON, zoom: 13 }} colorScheme="light" {...props} />;
 }
 
-const getNativeMap = () => screen.getByTestId("native-map");
-const isTrackingChanges = () => screen.getByTestId("native-marker").props.tracksViewChanges;
+const getNativeView = (testId) => screen.getByTestId(testId, { includeHiddenElements: true });
+const getNativeMap = () => getNativeView("native-map");
+const isTrackingChanges = () => getNativeView("native-marker").props.tracksViewChanges;
 
 async function settleOnParis() {
   mockNativeMap.getCamera.mockResolvedValue(NATIVE_PARIS);
@@ -68,14 +69,16 @@ it("keeps the camera when a new color scheme recreates the view", async () => {
   expect(getNativeMap().props).toMatchObject({ userInterfaceStyle: "dark", initialCamera: NATIVE_PARIS });
 });
 
-it("pads the map only once it is ready", () => {
+it("pads the map by the part that a sheet covers", () => {
   render(createMap({ bottomOverdraw: 24 }));
-  const paddingBeforeReady = getNativeMap().props.mapPadding;
 
-  fireEvent(getNativeMap(), "mapReady");
-
-  expect(paddingBeforeReady).toBeUndefined();
   expect(getNativeMap().props.mapPadding.bottom).toBe(24);
+});
+
+it("hides the map and its unnamed markers from screen readers", () => {
+  render(createMap({ markers: [marker] }));
+
+  expect(screen.queryByTestId("native-marker")).toBeNull();
 });
 
 it.each([
@@ -95,7 +98,7 @@ it("reports a marker press by id", () => {
   const onMarkerPress = jest.fn();
   render(createMap({ markers: [marker], onMarkerPress }));
 
-  fireEvent.press(screen.getByTestId("native-marker"));
+  fireEvent.press(getNativeView("native-marker"));
 
   expect(onMarkerPress).toHaveBeenCalledWith("game:1");
 });
@@ -115,5 +118,5 @@ it.each([
 it("draws the circle in meters with a translucent fill", () => {
   render(createMap({ circle: { center: LYON, radiusKm: 5, color: "#3f6212" } }));
 
-  expect(screen.getByTestId("native-circle").props).toMatchObject({ radius: 5000, fillColor: "#3f621214" });
+  expect(getNativeView("native-circle").props).toMatchObject({ radius: 5000, fillColor: "#3f621214" });
 });
