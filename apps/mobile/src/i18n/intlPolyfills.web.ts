@@ -1,2 +1,2 @@
-// Browsers have the whole Intl API, so the web bundle leaves the polyfills out.
-export {};
+/** Browsers have the whole Intl API, so the web bundle leaves the polyfills and their data out. */
+export function loadDateLocaleData(_locale: string): void {}

@@ -1,11 +1,10 @@
-import "./intlPolyfills";
-
 import { getLocales, type Locale } from "expo-localization";
 import i18next, { changeLanguage, use as registerPlugin } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { en } from "./en";
 import { fr } from "./fr";
+import { loadDateLocaleData } from "./intlPolyfills";
 import { chooseLocale } from "./locale";
 
 declare module "i18next" {
@@ -14,6 +13,8 @@ declare module "i18next" {
     resources: typeof en;
   }
 }
+
+i18next.on("languageChanged", loadDateLocaleData);
 
 void registerPlugin(initReactI18next).init({
   resources: { en, fr },

@@ -1,5 +1,5 @@
-import { tz, tzOffset } from "@date-fns/tz";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { tzOffset } from "@date-fns/tz";
+import { millisecondsInDay } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { t } from "i18next";
 
@@ -21,15 +21,23 @@ const dateStyles = {
 /** Building a formatter is slow, and a list formats hundreds of dates. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Shifts the instant and formats it as UTC, so that one formatter serves every zone. */
+/**
+ * The instant whose UTC fields are the wall clock of `timeZone`. This costs one offset lookup, where a
+ * `TZDate` costs several, and a phone's Intl polyfill makes each of them slow.
+ */
+function shiftToZone(instant: Date | string, timeZone: string): Date {
+  const date = new Date(instant);
+  return new Date(date.getTime() + tzOffset(timeZone, date) * 60_000);
+}
+
+/** Formats as UTC, so that one formatter serves every zone. */
 function formatInZone({ startAt, timeZone }: ZonedStart, style: keyof typeof dateStyles): string {
   const key = `${getFormatLocale()} ${style}`;
   const formatter =
     formatters.get(key) ??
     new Intl.DateTimeFormat(getFormatLocale(), { ...dateStyles[style], timeZone: "UTC" });
   formatters.set(key, formatter);
-  const instant = new Date(startAt);
-  return formatter.format(instant.getTime() + tzOffset(timeZone, instant) * 60_000);
+  return formatter.format(shiftToZone(startAt, timeZone));
 }
 
 function capitalizeFirstLetter(text: string): string {
@@ -37,7 +45,9 @@ function capitalizeFirstLetter(text: string): string {
 }
 
 function countDaysUntil({ startAt, timeZone }: ZonedStart, now: Date): number {
-  return differenceInCalendarDays(startAt, now, { in: tz(timeZone) });
+  const getDayNumber = (instant: Date | string) =>
+    Math.floor(shiftToZone(instant, timeZone).getTime() / millisecondsInDay);
+  return getDayNumber(startAt) - getDayNumber(now);
 }
 
 function getRelativeDayName(start: ZonedStart, now: Date): string | null {
@@ -54,7 +64,7 @@ export function formatTime(start: ZonedStart): string {
 
 /** "Saturday 23 January", with the year when it is not the current one. For text that is read later. */
 export function formatAbsoluteDay(start: ZonedStart, now = new Date()): string {
-  const isThisYear = tz(start.timeZone)(start.startAt).getFullYear() === now.getFullYear();
+  const isThisYear = shiftToZone(start.startAt, start.timeZone).getUTCFullYear() === now.getFullYear();
   return capitalizeFirstLetter(formatInZone(start, isThisYear ? "longDay" : "longDayWithYear"));
 }
 
