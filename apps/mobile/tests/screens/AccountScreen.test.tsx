@@ -84,6 +84,18 @@ describe("AccountScreen", () => {
     expect(getSessionToken()).toBeNull();
   });
 
+  it("does not open Sign-in when the token of a sign-out has expired", async () => {
+    const { api, getPathname } = await renderApp({ url: "/account", isSignedIn: true });
+    api.refuse("delete", "/auth/session", { status: 401, code: "unauthorized" });
+
+    await pressButton("Sign out");
+    fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+    await screen.findByText("You are not signed in");
+
+    expect(getPathname()).toBe("/account");
+    expect(api.requests.find(({ method }) => method === "DELETE").headers.has("Authorization")).toBe(true);
+  });
+
   it.each([
     ["Ad choices", "/ad-choices"],
     ["Blocked players", "/blocked-players"],

@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { getResponseData } from "@/api/client";
 import { useApi } from "@/providers/ServicesProvider";
 import type { SignInCredential } from "@/services/signIn/types";
-import { endSession, startSession, updateSessionUser } from "@/stores/sessionStore";
+import { endSession, getSessionToken, startSession, updateSessionUser } from "@/stores/sessionStore";
 
 export function useSignIn() {
   const api = useApi();
@@ -20,7 +20,11 @@ export function useSignIn() {
 export function useSignOut() {
   const api = useApi();
   return useMutation({
-    mutationFn: () => getResponseData(api.client.DELETE("/auth/session")),
+    mutationFn: () => {
+      // With `api.client`, the 401 of an expired token would open Sign-in.
+      const headers = { Authorization: `Bearer ${getSessionToken()}` };
+      return getResponseData(api.anonymousClient.DELETE("/auth/session", { headers }));
+    },
     onSettled: endSession,
     meta: { hasOwnErrorDisplay: true }
   });
