@@ -46,7 +46,7 @@ export function AgendaList({
 
   function openItem(item: AgendaItem) {
     if (item.unseenChanges.length > 0) markChangesSeen([item]);
-    router.push(getItemPath(item));
+    router.navigate(getItemPath(item));
   }
 
   function renderRow({ item: row }: { item: AgendaRow }) {

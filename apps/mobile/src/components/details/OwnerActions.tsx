@@ -20,7 +20,7 @@ export function OwnerActions({ item }: { item: DetailItem }) {
         label={t("actions.edit")}
         icon="create-outline"
         isDisabled={!isOnline}
-        onPress={() => router.push(`${getItemPath(item)}/edit`)}
+        onPress={() => router.navigate(`${getItemPath(item)}/edit`)}
         style={styles.action}
       />
       <Button

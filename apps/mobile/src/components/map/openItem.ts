@@ -3,5 +3,5 @@ import { router } from "expo-router";
 import type { MapItem } from "@/utilities/map/mapItems";
 
 export function openItem({ kind, pin }: MapItem): void {
-  router.push(`/${kind}/${pin.id}`);
+  router.navigate(`/${kind}/${pin.id}`);
 }
