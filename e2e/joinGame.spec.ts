@@ -24,6 +24,7 @@ test("acceptance 4: exactly one of two simultaneous joins gets the last seat", a
   const pages = [page, rivalPage];
   await openApp(page, path, { user: await createUser("Odile") });
   await openApp(rivalPage, path, { user: await createUser("Paulo") });
+  await Promise.all(pages.map((each) => each.getByRole("button", { name: "Join this game" }).waitFor()));
   // Holds both requests until both are sent, so that no live update changes the second button first.
   const bothRequestsSent = Promise.all(pages.map((each) => each.waitForRequest("**/join")));
   await Promise.all(

@@ -3,8 +3,9 @@ import { expect, test, type Page } from "@playwright/test";
 import { createUser, type Schemas } from "../support/api";
 import { openApp } from "../support/app";
 import { createTournament } from "../support/items";
+import { createMapStores } from "../support/map";
 import { API_URL } from "../support/urls";
-import { createMapStores, createPosterFile, pickFile, pickPitch } from "./formSteps";
+import { createPosterFile, pickFile, pickPitch } from "./formSteps";
 
 /** In the Morvan: France, for the currency and the phone number, and far from other tests' items. */
 const FRENCH_PITCH = { lat: 47.21, lng: 4.09 };
@@ -12,7 +13,7 @@ const FRENCH_PITCH = { lat: 47.21, lng: 4.09 };
 async function fillForm(page: Page, entryFee: string) {
   await openApp(page, "/announce-tournament", {
     user: await createUser(),
-    stores: createMapStores(FRENCH_PITCH)
+    stores: createMapStores(FRENCH_PITCH, 15)
   });
   await page.getByRole("textbox", { name: "Name" }).fill("Coupe du Morvan");
   await pickPitch(page, "Boulodrome du lac");

@@ -2,17 +2,12 @@ import { expect, type Page } from "@playwright/test";
 
 import { en } from "../../apps/mobile/src/i18n/en";
 import { readData, type Schemas, type TestUser } from "../support/api";
-import { createStartAt, type Coordinates } from "../support/items";
+import { createStartAt } from "../support/items";
 
 export interface UploadedFile {
   name: string;
   mimeType: string;
   buffer: Buffer;
-}
-
-/** Device stores that make the pitch picker open on `center`. */
-export function createMapStores(center: Coordinates) {
-  return { map: { lastCamera: { center, zoom: 15 } } };
 }
 
 /** The date in Paris, `dayCount` days from today, as `yyyy-MM-dd`. */

@@ -3,7 +3,8 @@ import { expect, test, type Page } from "@playwright/test";
 import { createUser } from "../support/api";
 import { openApp } from "../support/app";
 import { createRandomCoordinates } from "../support/items";
-import { createMapStores, createSeasonFile, pickFile, pickPitch } from "./formSteps";
+import { createMapStores } from "../support/map";
+import { createSeasonFile, pickFile, pickPitch } from "./formSteps";
 
 async function checkFile(page: Page, file = createSeasonFile()) {
   await pickFile(page, "Choose a CSV or Excel file", file);
@@ -15,7 +16,7 @@ async function checkFile(page: Page, file = createSeasonFile()) {
 test.beforeEach(async ({ page }) => {
   await openApp(page, "/announce-tournament", {
     user: await createUser(),
-    stores: createMapStores(createRandomCoordinates())
+    stores: createMapStores(createRandomCoordinates(), 15)
   });
   await page.getByRole("button", { name: "A whole season to announce?" }).click();
 });

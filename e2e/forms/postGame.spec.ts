@@ -3,12 +3,16 @@ import { expect, test } from "@playwright/test";
 import { createUser } from "../support/api";
 import { openApp } from "../support/app";
 import { createRandomCoordinates, createStartAt } from "../support/items";
-import { createMapStores, getDateIn, listAgendaGames, pickPitch } from "./formSteps";
+import { createMapStores } from "../support/map";
+import { getDateIn, listAgendaGames, pickPitch } from "./formSteps";
 
 test("acceptance 5: a doubles game posted for tomorrow at 18:00 is on the map and in the agenda", async ({
   page
 }) => {
-  await openApp(page, "/", { user: await createUser(), stores: createMapStores(createRandomCoordinates()) });
+  await openApp(page, "/", {
+    user: await createUser(),
+    stores: createMapStores(createRandomCoordinates(), 15)
+  });
   await page.getByRole("button", { name: "Post", exact: true }).click();
   await page.getByRole("button", { name: "Post a game" }).click();
 
@@ -34,7 +38,7 @@ test("acceptance 6: a start 5 minutes from now is blocked with a message about t
 }) => {
   const user = await createUser();
   await page.clock.setFixedTime(`${getDateIn(1)}T10:00:00Z`);
-  await openApp(page, "/post-game", { user, stores: createMapStores(createRandomCoordinates()) });
+  await openApp(page, "/post-game", { user, stores: createMapStores(createRandomCoordinates(), 15) });
   await pickPitch(page, "Clos du Canal");
   const inFiveMinutes = await page.evaluate(() =>
     new Date(Date.now() + 5 * 60_000).toTimeString().slice(0, 5)
@@ -49,7 +53,7 @@ test("acceptance 6: a start 5 minutes from now is blocked with a message about t
 });
 
 test("a visitor fills the form, signs in and finds the game posted", async ({ page }) => {
-  await openApp(page, "/post-game", { stores: createMapStores(createRandomCoordinates()) });
+  await openApp(page, "/post-game", { stores: createMapStores(createRandomCoordinates(), 15) });
   await pickPitch(page, "Clos du Canal");
   await page.getByRole("textbox", { name: "Notes" }).fill("Spare boules for beginners");
 
@@ -63,7 +67,7 @@ test("a visitor fills the form, signs in and finds the game posted", async ({ pa
 
 test("a weekly game with guests becomes separate games at the same local time", async ({ page }) => {
   const user = await createUser();
-  await openApp(page, "/post-game", { user, stores: createMapStores(createRandomCoordinates()) });
+  await openApp(page, "/post-game", { user, stores: createMapStores(createRandomCoordinates(), 15) });
   await pickPitch(page, "Clos du Canal");
   await page.getByRole("button", { name: "Guests: one more" }).click({ clickCount: 2 });
   await page.getByRole("switch", { name: "Repeat every week" }).click();

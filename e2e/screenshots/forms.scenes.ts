@@ -1,6 +1,7 @@
-import { createMapStores, createPosterFile, createSeasonFile, pickFile, pickPitch } from "../forms/formSteps";
+import { createPosterFile, createSeasonFile, pickFile, pickPitch } from "../forms/formSteps";
 import { createUser } from "../support/api";
 import { createGame, createRandomCoordinates, joinGame } from "../support/items";
+import { createMapStores } from "../support/map";
 import type { Scene, SceneContext } from "./scene";
 
 const LYON = { lat: 45.7691, lng: 4.8303 };
@@ -10,7 +11,7 @@ function pressButton({ page }: SceneContext, name: string): Promise<void> {
 }
 
 async function showFilledGameForm({ page, messages, open }: SceneContext): Promise<void> {
-  await open("/post-game", { stores: createMapStores(LYON) });
+  await open("/post-game", { stores: createMapStores(LYON, 15) });
   await pickPitch(page, "Clos Jouve", messages);
 }
 
@@ -18,7 +19,7 @@ async function showSeasonPreview(context: SceneContext): Promise<void> {
   const { page, messages, open } = context;
   await open("/import-season", {
     user: await createUser(),
-    stores: createMapStores(createRandomCoordinates())
+    stores: createMapStores(createRandomCoordinates(), 15)
   });
   await pickFile(page, messages.seasonImport.file.choose, createSeasonFile());
   await pickPitch(page, "Boulodrome du Canal", messages);
@@ -46,7 +47,7 @@ const scenesByName: Record<string, Scene["show"]> = {
     await context.page.getByRole("button", { name: context.messages.forms.discard.confirm }).hover();
   },
   "form-pitch-picker": async ({ page, messages, open }) => {
-    await open("/post-game", { stores: createMapStores(LYON) });
+    await open("/post-game", { stores: createMapStores(LYON, 15) });
     await page.getByRole("button", { name: messages.forms.pitch.choose }).click();
     await page.getByRole("radiogroup", { name: messages.forms.pitch.knownPitches }).waitFor();
   },

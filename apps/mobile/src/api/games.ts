@@ -12,7 +12,7 @@ function buildParams(gameId: string): { path: { game_id: string } } {
   return { path: { game_id: gameId } };
 }
 
-export function getGameDetailOptions({ client }: Api, gameId: string) {
+export function createGameDetailQuery({ client }: Api, gameId: string) {
   return queryOptions({
     ...offlineQueryOptions,
     queryKey: gameKeys.detail(gameId),

@@ -80,7 +80,7 @@ async function fetchArea(api: Api, request: AreaRequest, signal: AbortSignal): P
   };
 }
 
-export function getAreaOptions(api: Api, request: AreaRequest) {
+export function createAreaQuery(api: Api, request: AreaRequest) {
   return queryOptions({
     ...offlineQueryOptions,
     queryKey: [...AREA_QUERY_KEY, request],

@@ -9,7 +9,7 @@ export type PublicUser = Schemas["PublicUser"];
 export type Report = Schemas["ReportCreate"];
 export type ReportTarget = Pick<Report, "targetType" | "targetId">;
 
-export function getBlockListOptions({ client }: Api) {
+export function createBlockListQuery({ client }: Api) {
   return queryOptions({
     ...offlineQueryOptions,
     queryKey: accountKeys.blocks,

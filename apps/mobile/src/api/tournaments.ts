@@ -11,7 +11,7 @@ function buildParams(tournamentId: string): { path: { tournament_id: string } } 
   return { path: { tournament_id: tournamentId } };
 }
 
-export function getTournamentDetailOptions({ client }: Api, tournamentId: string) {
+export function createTournamentDetailQuery({ client }: Api, tournamentId: string) {
   const params = buildParams(tournamentId);
   return queryOptions({
     ...offlineQueryOptions,

@@ -4,7 +4,7 @@ import { getSessionToken } from "@/stores/sessionStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 
 import { createProfile } from "../../dev/inMemoryApi/factories";
-import { pressButton } from "../support/pressButton";
+import { pressButton } from "../support/controls";
 import { renderApp } from "../support/renderApp";
 
 async function submitName(typedName) {

@@ -1,7 +1,7 @@
 import { screen } from "expo-router/testing-library";
 
 import { createInMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
-import { pressButton } from "../support/pressButton";
+import { pressButton } from "../support/controls";
 import { renderApp } from "../support/renderApp";
 
 function renderBlockedKarim() {

@@ -5,6 +5,7 @@ import { addPlace, useSavedPlacesStore } from "@/stores/savedPlacesStore";
 
 import { createInMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
 import { createGame, createPlace } from "../../dev/inMemoryApi/factories";
+import { pressButton } from "../support/controls";
 import { advanceTime, renderApp } from "../support/renderApp";
 
 const home = { label: "Home", address: "Croix-Rousse, Lyon", lat: 45.7745, lng: 4.8317 };
@@ -13,7 +14,6 @@ function renderWithHome(options = {}) {
   return renderApp({ url: "/places", arrangeStores: () => addPlace(home), ...options });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const listLabels = () => useSavedPlacesStore.getState().places.map(({ label }) => label);
 
 it("explains the idea while there is no place", async () => {

@@ -3,7 +3,7 @@ import { Button } from "react-native";
 
 import { createInMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
 import { createProfile } from "../../dev/inMemoryApi/factories";
-import { pressButton } from "../support/pressButton";
+import { pressButton } from "../support/controls";
 import { renderApp } from "../support/renderApp";
 
 async function openSignIn(options = {}) {

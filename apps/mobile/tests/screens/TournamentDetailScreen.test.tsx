@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import { createInMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
 import { createTournament } from "../../dev/inMemoryApi/factories";
-import { pressButton } from "../support/pressButton";
+import { pressButton } from "../support/controls";
 import { renderApp } from "../support/renderApp";
 
 const POSTER = { posterUrl: "/posters/1/full.jpg", thumbnailUrl: "/posters/1/thumbnail.jpg" };

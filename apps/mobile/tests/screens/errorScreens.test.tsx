@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { pressButton } from "../support/pressButton";
+import { pressButton } from "../support/controls";
 import { renderApp } from "../support/renderApp";
 
 function CrashingButtons(): never {

@@ -5,6 +5,7 @@ import { useMapStore } from "@/stores/mapStore";
 import { createInMemoryApi, type InMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
 import { createPlace } from "../../dev/inMemoryApi/factories";
 import type { ApiState } from "../../dev/inMemoryApi/state";
+import { pressButton, pressControl } from "./controls";
 import { advanceTime, renderApp } from "./renderApp";
 
 export const KNOWN_PITCH = createPlace({
@@ -25,20 +26,15 @@ export function renderForm(
   return renderApp({ url, api, isSignedIn, arrangeStores: () => useMapStore.setState({ lastCamera }) });
 }
 
-export async function press(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}
-
 export async function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
 }
 
 export async function pickKnownPitch() {
-  await press(/Choose the pitch/);
-  await press(KNOWN_PITCH.name, "radio");
-  await press("Use this pitch");
+  await pressButton(/Choose the pitch/);
+  await pressControl("radio", KNOWN_PITCH.name);
+  await pressButton("Use this pitch");
 }
 
 export function listRequests(api: InMemoryApi, method: string, path: string) {

@@ -5,6 +5,7 @@ import { useMapStore } from "@/stores/mapStore";
 import { addPlace } from "@/stores/savedPlacesStore";
 
 import { createInMemoryApi } from "../../dev/inMemoryApi/createInMemoryApi";
+import { pressControl } from "./controls";
 import { advanceTime, renderApp } from "./renderApp";
 
 export const LYON = { lat: 45.764, lng: 4.835 };
@@ -29,8 +30,8 @@ export async function settleMap() {
   await advanceTime(100);
 }
 
-export async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+export async function pressMapControl(role, name) {
+  await pressControl(role, name);
   await settleMap();
 }
 

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-q
 import { useEffect } from "react";
 
 import { findCoveringRequest, removeOldestAreas } from "@/api/loadedAreas";
-import { type AreaRequest, createNearbyRequest, getAreaOptions } from "@/api/mapItems";
+import { type AreaRequest, createNearbyRequest, createAreaQuery } from "@/api/mapItems";
 import { useLiveUpdates } from "@/hooks/live/useLiveUpdates";
 import { useBlockList } from "@/hooks/moderation/useBlockList";
 import { useApi } from "@/providers/ServicesProvider";
@@ -33,7 +33,7 @@ export function useAreaQuery(viewport: Viewport | null, criteria: ItemCriteria):
   }
 
   const request = createRequest();
-  const query = useQuery({ ...getAreaOptions(api, request), enabled: viewport !== null });
+  const query = useQuery({ ...createAreaQuery(api, request), enabled: viewport !== null });
 
   useLiveUpdates({ cells: request.cells });
   useEffect(() => removeOldestAreas(queryClient), [queryClient, query.dataUpdatedAt]);

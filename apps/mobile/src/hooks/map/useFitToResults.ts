@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import { createNearbyRequest, getAreaOptions } from "@/api/mapItems";
+import { createNearbyRequest, createAreaQuery } from "@/api/mapItems";
 import { useApi } from "@/providers/ServicesProvider";
 import { createItemCriteria } from "@/utilities/filters/itemCriteria";
 import { countItems, EMPTY_CONTENT, listPositions, type MapContent } from "@/utilities/map/mapItems";
@@ -30,7 +30,7 @@ export function useFitToResults({ viewport, fitPositions }: ViewportController, 
     const criteria = createItemCriteria(filters, new Date());
     for (const radiusKm of SEARCH_RADII_KM) {
       const request = { ...createNearbyRequest(center, radiusKm, criteria), allowsClusters: true };
-      const content = await queryClient.fetchQuery(getAreaOptions(api, request));
+      const content = await queryClient.fetchQuery(createAreaQuery(api, request));
       if (countItems(content) > 0) return content;
     }
     return EMPTY_CONTENT;

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { createNearbyRequest, getAreaOptions } from "@/api/mapItems";
+import { createNearbyRequest, createAreaQuery } from "@/api/mapItems";
 import { useHiddenGameIds } from "@/hooks/moderation/useHiddenGameIds";
 import { useNow } from "@/hooks/useNow";
 import { useApi } from "@/providers/ServicesProvider";
@@ -18,7 +18,7 @@ export function useNearbyGameCount(center: Coordinates): { gameCount: number | u
   const now = useNow();
   const radiusKm = filters.maxDistanceKm ?? DEFAULT_RADIUS_KM;
   const criteria = createItemCriteria({ ...filters, kind: "games" }, now);
-  const { data } = useQuery(getAreaOptions(useApi(), createNearbyRequest(center, radiusKm, criteria)));
+  const { data } = useQuery(createAreaQuery(useApi(), createNearbyRequest(center, radiusKm, criteria)));
   const content =
     data && filterContent(data, { criteria, distanceLimit: { center, radiusKm }, hiddenGameIds, now });
   return { gameCount: content?.items.length, radiusKm };

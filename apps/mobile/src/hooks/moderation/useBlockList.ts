@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { getBlockListOptions, type BlockList } from "@/api/moderation";
+import { createBlockListQuery, type BlockList } from "@/api/moderation";
 import { useApi } from "@/providers/ServicesProvider";
 import { useSessionUser } from "@/stores/sessionStore";
 
@@ -8,5 +8,5 @@ import { useSessionUser } from "@/stores/sessionStore";
 export function useBlockList(): UseQueryResult<BlockList> {
   const api = useApi();
   const isSignedIn = useSessionUser() !== null;
-  return useQuery({ ...getBlockListOptions(api), enabled: isSignedIn });
+  return useQuery({ ...createBlockListQuery(api), enabled: isSignedIn });
 }

@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { useSettingsStore } from "@/stores/settingsStore";
 
-import { pressButton } from "../../support/pressButton";
+import { pressButton } from "../../support/controls";
 import { renderApp } from "../../support/renderApp";
 
 const FIRST_CARD_TITLE = "Find a game, wherever you are";

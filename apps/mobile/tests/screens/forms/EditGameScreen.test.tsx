@@ -1,7 +1,8 @@
 import { screen } from "expo-router/testing-library";
 
 import { createGame } from "../../../dev/inMemoryApi/factories";
-import { listRequests, press, renderForm, typeText } from "../../support/forms";
+import { pressButton, pressControl } from "../../support/controls";
+import { listRequests, renderForm, typeText } from "../../support/forms";
 
 function renderEditForm(fields = {}) {
   return renderForm("/game/game-1/edit", { games: [createGame({ role: "organizing", ...fields })] });
@@ -14,7 +15,7 @@ it.each([
   const { api } = await renderEditForm({ startAt });
   await typeText("Notes (optional)", "By the fountain");
 
-  await press("Save changes");
+  await pressButton("Save changes");
 
   expect(listRequests(api, "PATCH", "/games/game-1").map(({ body }) => body)).toEqual([
     { notes: "By the fountain" }
@@ -23,10 +24,10 @@ it.each([
 
 it("does not move the pitch when the picker is confirmed untouched", async () => {
   const { api } = await renderEditForm();
-  await press(/Place Sathonay/);
-  await press("Use this pitch");
+  await pressButton(/Place Sathonay/);
+  await pressButton("Use this pitch");
 
-  await press("Save changes");
+  await pressButton("Save changes");
 
   expect(listRequests(api, "PATCH", "/games/game-1").map(({ body }) => body)).toEqual([{}]);
 });
@@ -34,7 +35,7 @@ it("does not move the pitch when the picker is confirmed untouched", async () =>
 it("does not go below the seats that are taken", async () => {
   await renderEditForm({ players: [{ id: "user-fanny", displayName: "Fanny", guestCount: 2 }] });
 
-  await press("Singles", "radio");
+  await pressControl("radio", "Singles");
 
   expect(screen.getByText("No seat left free")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Players: one fewer" })).toBeDisabled();

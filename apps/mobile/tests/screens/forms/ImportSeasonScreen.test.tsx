@@ -4,7 +4,8 @@ import { pickSpreadsheet } from "@/services/files/pickSpreadsheet";
 
 import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
 import { createSeasonPreview, createSeasonRow } from "../../../dev/inMemoryApi/routes/seasonImport";
-import { listRequests, pickKnownPitch, press, renderForm, typeText } from "../../support/forms";
+import { pressButton, pressControl } from "../../support/controls";
+import { listRequests, pickKnownPitch, renderForm, typeText } from "../../support/forms";
 
 jest.mock("@/services/files/pickSpreadsheet");
 jest.mock("@/services/files/openLocalFile", () => ({ openLocalFile: async () => new Blob(["Date;Nom"]) }));
@@ -14,7 +15,7 @@ async function renderFilledForm(byteCount = 400) {
     .mocked(pickSpreadsheet)
     .mockResolvedValue({ name: "saison.csv", uri: "file:///cache/1.csv", byteCount });
   const view = await renderForm("/import-season");
-  await press(/Choose a CSV or Excel file/);
+  await pressButton(/Choose a CSV or Excel file/);
   await pickKnownPitch();
   await typeText("Organizer’s phone", "06 39 98 12 34");
   return view;
@@ -23,7 +24,7 @@ async function renderFilledForm(byteCount = 400) {
 async function renderPreview(fields = {}) {
   const view = await renderFilledForm();
   view.api.overrideRoute(defineRoute("post", "/season-imports/preview", () => createSeasonPreview(fields)));
-  await press("Check the file");
+  await pressButton("Check the file");
   await screen.findByText("Check the season");
   return view;
 }
@@ -66,8 +67,8 @@ it("imports with the date order chosen in the preview", async () => {
     )
   );
 
-  await press("6 May", "radio");
-  await press("Announce 1 tournament");
+  await pressControl("radio", "6 May");
+  await pressButton("Announce 1 tournament");
   await screen.findByText("1 tournament announced");
 
   expect(recordDateOrder).toHaveBeenCalledWith("month_first");
@@ -76,7 +77,7 @@ it("imports with the date order chosen in the preview", async () => {
 it("keeps the typed phone number when going back to change the file", async () => {
   await renderPreview();
 
-  await press(/saison.csv/);
+  await pressButton(/saison.csv/);
 
   expect(screen.getByDisplayValue("06 39 98 12 34")).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ it("names the missing columns beside the file", async () => {
   const fieldErrors = ["date", "entryFee"].map((field) => ({ field, code, message: code }));
   api.refuse("post", "/season-imports/preview", { status: 422, code, fieldErrors });
 
-  await press("Check the file");
+  await pressButton("Check the file");
 
   expect(await screen.findByText("These column titles are missing: Date, Entry fee.")).toBeOnTheScreen();
 });
@@ -95,7 +96,7 @@ it("names the missing columns beside the file", async () => {
 it("refuses a file over 1 MB without uploading it", async () => {
   const { api } = await renderFilledForm(1024 * 1024 + 1);
 
-  await press("Check the file");
+  await pressButton("Check the file");
 
   expect(screen.getByText(/This file is over 1 MB/)).toBeOnTheScreen();
   expect(listRequests(api, "POST", "/season-imports/preview")).toEqual([]);

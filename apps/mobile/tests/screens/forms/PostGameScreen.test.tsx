@@ -2,7 +2,8 @@ import { act, screen } from "expo-router/testing-library";
 
 import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
 import { createGame } from "../../../dev/inMemoryApi/factories";
-import { listRequests, pickKnownPitch, press, renderForm, typeText } from "../../support/forms";
+import { pressButton, pressControl } from "../../support/controls";
+import { listRequests, pickKnownPitch, renderForm, typeText } from "../../support/forms";
 
 async function renderFilledForm(options = {}) {
   const view = await renderForm("/post-game", options);
@@ -14,7 +15,7 @@ async function renderFilledForm(options = {}) {
 it("posts a doubles game for tomorrow at 18:00 by default", async () => {
   const { api } = await renderFilledForm();
 
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(listRequests(api, "POST", "/games").map(({ body }) => body)).toEqual([
     {
@@ -35,7 +36,7 @@ it("posts a doubles game for tomorrow at 18:00 by default", async () => {
 it("opens the posted game without asking to discard", async () => {
   await renderFilledForm();
 
-  await press("Post game");
+  await pressButton("Post game");
   await screen.findByTestId("detail-content");
 
   expect(screen).toHavePathname("/game/game-1");
@@ -44,8 +45,8 @@ it("opens the posted game without asking to discard", async () => {
 it("completes the post of a visitor after sign-in", async () => {
   const { api } = await renderFilledForm({ isSignedIn: false });
 
-  await press("Post game");
-  await press("Continue as Fanny");
+  await pressButton("Post game");
+  await pressButton("Continue as Fanny");
   await screen.findByTestId("detail-content");
 
   expect(api.state.games).toMatchObject([{ notes: "Spare boules" }]);
@@ -54,7 +55,7 @@ it("completes the post of a visitor after sign-in", async () => {
 it("asks for the pitch before asking a visitor to sign in", async () => {
   await renderForm("/post-game", { isSignedIn: false });
 
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(screen.getByText("Say where it takes place.")).toBeOnTheScreen();
   expect(screen).toHavePathname("/post-game");
@@ -68,18 +69,18 @@ it.each([
 ])("suggests the player count of %s", async (format, expected) => {
   await renderForm("/post-game");
 
-  await press(format, "radio");
+  await pressControl("radio", format);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 it("keeps the seats of guests when a smaller format is chosen", async () => {
   const { api } = await renderFilledForm();
-  await press("Guests: one more");
-  await press("Guests: one more");
+  await pressButton("Guests: one more");
+  await pressButton("Guests: one more");
 
-  await press("Singles", "radio");
-  await press("Post game");
+  await pressControl("radio", "Singles");
+  await pressButton("Post game");
 
   expect(api.state.games).toMatchObject([{ totalPlayers: 3, takenSeats: 3 }]);
 });
@@ -87,9 +88,9 @@ it("keeps the seats of guests when a smaller format is chosen", async () => {
 it("posts the chosen number of weekly games", async () => {
   const { api } = await renderFilledForm();
 
-  await press("Repeat every week", "switch");
-  await press("Weeks: one more");
-  await press("Post 5 games");
+  await pressControl("switch", "Repeat every week");
+  await pressButton("Weeks: one more");
+  await pressButton("Post 5 games");
 
   expect(listRequests(api, "POST", "/games")).toMatchObject([{ body: { weekCount: 5 } }]);
 });
@@ -98,7 +99,7 @@ it("refuses notes over the limit without cutting them", async () => {
   await renderFilledForm();
   await typeText("Notes (optional)", "a".repeat(301));
 
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(screen.getByText("This is too long. Please shorten it. (301 / 300)")).toBeOnTheScreen();
 });
@@ -108,7 +109,7 @@ it("shows a field error of the server beside its field", async () => {
   const fieldErrors = [{ field: "startAt", code: "start_too_soon", message: "startAt is too soon" }];
   api.refuse("post", "/games", { status: 422, code: "invalid_request", fieldErrors });
 
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(await screen.findByText("The start time must be at least 15 minutes from now.")).toBeOnTheScreen();
 });
@@ -117,7 +118,7 @@ it("keeps the typed text and shows a toast when the server fails", async () => {
   const { api } = await renderFilledForm();
   api.refuse("post", "/games", { status: 503, code: "database_unavailable" });
 
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Spare boules ")).toBeOnTheScreen();
@@ -127,8 +128,8 @@ it("retries with the same idempotency key", async () => {
   const { api } = await renderFilledForm();
   api.refuse("post", "/games", { status: 504, code: "unknown" });
 
-  await press("Post game");
-  await press("Post game");
+  await pressButton("Post game");
+  await pressButton("Post game");
 
   const keys = listRequests(api, "POST", "/games").map(({ headers }) => headers.get("Idempotency-Key"));
   expect(keys).toEqual([expect.any(String), keys[0]]);
@@ -137,10 +138,10 @@ it("retries with the same idempotency key", async () => {
 it("signs in again and completes when the session has expired", async () => {
   const { api } = await renderFilledForm({ games: [createGame()] });
   api.refuse("post", "/games", { status: 401, code: "unauthorized" });
-  await press("Post game");
+  await pressButton("Post game");
   api.overrideRoute(defineRoute("post", "/games", () => createGame()));
 
-  await press("Continue as Fanny");
+  await pressButton("Continue as Fanny");
   await screen.findByTestId("detail-content");
 
   expect(screen).toHavePathname("/game/game-1");
@@ -164,7 +165,7 @@ it("prefills a copy of a past game for the next week", async () => {
   });
   const { api } = await renderForm("/post-game?copyFrom=game-1", { games: [pastGame] });
 
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(api.state.games[1]).toMatchObject({
     pitchName: "Place Sathonay",

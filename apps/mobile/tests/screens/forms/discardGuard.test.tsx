@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
-import { press, renderForm, typeText } from "../../support/forms";
+import { pressButton } from "../../support/controls";
+import { renderForm, typeText } from "../../support/forms";
 
 const DISCARD_TITLE = "Discard what you entered?";
 
@@ -15,7 +16,7 @@ it.each(["/post-game", "/announce-tournament", "/import-season"])(
   async (path) => {
     await openFormOverAgenda(path);
 
-    await press("Close");
+    await pressButton("Close");
 
     expect(screen).toHavePathname("/agenda");
   }
@@ -29,7 +30,7 @@ it.each([
   await openFormOverAgenda(path);
   await typeText(label, "La Boule");
 
-  await press("Close");
+  await pressButton("Close");
 
   expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
 });
@@ -47,9 +48,9 @@ it("asks when the back button or a swipe pops the screen", async () => {
 it("keeps the text after Keep editing", async () => {
   await openFormOverAgenda();
   await typeText("Notes (optional)", "La Boule");
-  await press("Close");
+  await pressButton("Close");
 
-  await press("Keep editing");
+  await pressButton("Keep editing");
 
   expect(screen.getByDisplayValue("La Boule")).toBeOnTheScreen();
 });
@@ -57,9 +58,9 @@ it("keeps the text after Keep editing", async () => {
 it("leaves after Discard", async () => {
   await openFormOverAgenda();
   await typeText("Notes (optional)", "La Boule");
-  await press("Close");
+  await pressButton("Close");
 
-  await press("Discard");
+  await pressButton("Discard");
 
   expect(screen).toHavePathname("/agenda");
 });

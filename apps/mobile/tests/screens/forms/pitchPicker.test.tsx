@@ -3,12 +3,13 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { search } from "@/i18n/en/search";
 
 import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
-import { KNOWN_PITCH, listRequests, press, renderForm, typeText } from "../../support/forms";
+import { pressButton } from "../../support/controls";
+import { KNOWN_PITCH, listRequests, renderForm, typeText } from "../../support/forms";
 import { advanceTime } from "../../support/renderApp";
 
 async function openPicker() {
   const view = await renderForm("/post-game");
-  await press(/Choose the pitch/);
+  await pressButton(/Choose the pitch/);
   return view;
 }
 
@@ -22,8 +23,8 @@ it("posts at the point under the pin, with the nearest town as address", async (
   await panMap({ lat: 45.75, lng: 4.85 });
   await typeText("Pitch name", "Parc Blandan");
 
-  await press("Use this pitch");
-  await press("Post game");
+  await pressButton("Use this pitch");
+  await pressButton("Post game");
 
   expect(api.state.games).toMatchObject([
     { pitchName: "Parc Blandan", address: "Lyon", lat: 45.75, lng: 4.85 }
@@ -37,10 +38,10 @@ it("reads the start time in the zone of the pitch", async () => {
   await panMap({ lat: 13.73, lng: 100.54 });
   await typeText("Pitch name", "Lumphini");
   await typeText("Address", "Bangkok");
-  await press("Use this pitch");
+  await pressButton("Use this pitch");
 
   expect(screen.getByText("Local time at the pitch (UTC+7)")).toBeOnTheScreen();
-  await press("Post game");
+  await pressButton("Post game");
 
   expect(api.state.games).toMatchObject([{ startAt: "2027-06-02T11:00:00.000Z" }]);
 });
@@ -48,7 +49,7 @@ it("reads the start time in the zone of the pitch", async () => {
 it("fills the name from the marker of a known pitch", async () => {
   await openPicker();
 
-  await press(KNOWN_PITCH.name);
+  await pressButton(KNOWN_PITCH.name);
 
   expect(screen.getByLabelText("Pitch name")).toHaveDisplayValue(KNOWN_PITCH.name);
 });
@@ -56,12 +57,12 @@ it("fills the name from the marker of a known pitch", async () => {
 it("takes a search result when the map cannot be displayed", async () => {
   const { api } = await openPicker();
   fireEvent(screen.getByTestId("map"), "error");
-  await press("Town, pitch or address");
+  await pressButton("Town, pitch or address");
   fireEvent.changeText(screen.getByPlaceholderText(search.placeholder), "clos");
-  await press(/Clos Jouve/);
+  await pressButton(/Clos Jouve/);
 
-  await press("Use this pitch");
-  await press("Post game");
+  await pressButton("Use this pitch");
+  await pressButton("Post game");
 
   expect(api.state.games).toMatchObject([{ lat: KNOWN_PITCH.lat, lng: KNOWN_PITCH.lng }]);
 });
@@ -69,7 +70,7 @@ it("takes a search result when the map cannot be displayed", async () => {
 it("requires a name for the pitch of a game", async () => {
   await openPicker();
 
-  await press("Use this pitch");
+  await pressButton("Use this pitch");
 
   expect(screen.getByText(/Give the pitch a name/)).toBeOnTheScreen();
 });
@@ -79,7 +80,7 @@ it("refuses a pin placed from a view of the whole country", async () => {
   await typeText("Pitch name", "Parc Blandan");
   await panMap({ lat: 45.75, lng: 4.85 }, 6);
 
-  await press("Use this pitch");
+  await pressButton("Use this pitch");
 
   expect(screen.getByText("Zoom in to put the pin on the pitch.")).toBeOnTheScreen();
 });
@@ -87,7 +88,7 @@ it("refuses a pin placed from a view of the whole country", async () => {
 it("offers the search when the location is refused", async () => {
   await openPicker();
 
-  await press("Go to my position");
+  await pressButton("Go to my position");
 
   expect(screen.getByText(/Search for the pitch instead/)).toBeOnTheScreen();
 });
@@ -96,7 +97,7 @@ it("asks before going back discards a typed name", async () => {
   await openPicker();
   await typeText("Pitch name", "Parc Blandan");
 
-  await press("Back");
+  await pressButton("Back");
 
   expect(screen.getByText("Discard what you entered?")).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import { screen } from "expo-router/testing-library";
 import { pickPoster } from "@/services/files/pickPoster";
 
 import { createTournament } from "../../../dev/inMemoryApi/factories";
-import { pickKnownPitch, press, renderForm, typeText } from "../../support/forms";
+import { pressButton, pressControl } from "../../support/controls";
+import { pickKnownPitch, renderForm, typeText } from "../../support/forms";
 
 jest.mock("@/services/files/pickPoster");
 jest.mock("@/services/files/openLocalFile", () => ({ openLocalFile: async () => new Blob(["image"]) }));
@@ -22,11 +23,11 @@ describe("announcing", () => {
 
   it("sends the fee as a number and the phone number in E.164", async () => {
     const { api } = await renderFilledForm();
-    await press("Veterans", "radio");
-    await press("Per player", "radio");
-    await press("Licence required", "switch");
+    await pressControl("radio", "Veterans");
+    await pressControl("radio", "Per player");
+    await pressControl("switch", "Licence required");
 
-    await press("Announce tournament");
+    await pressButton("Announce tournament");
     await screen.findByTestId("detail-content");
 
     expect(api.state.tournaments).toMatchObject([
@@ -46,9 +47,9 @@ describe("announcing", () => {
   it("uploads the picked poster", async () => {
     jest.mocked(pickPoster).mockResolvedValue(POSTER);
     const { api } = await renderFilledForm();
-    await press(/Add a poster/);
+    await pressButton(/Add a poster/);
 
-    await press("Announce tournament");
+    await pressButton("Announce tournament");
     await screen.findByTestId("detail-content");
 
     expect(api.state.tournaments).toMatchObject([{ posterUrl: expect.any(String) }]);
@@ -63,7 +64,7 @@ describe("announcing", () => {
     await renderFilledForm();
     await typeText(label, text);
 
-    await press("Announce tournament");
+    await pressButton("Announce tournament");
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -75,7 +76,7 @@ describe("announcing", () => {
     jest.mocked(pickPoster).mockImplementation(implementation);
     await renderForm("/announce-tournament");
 
-    await press(/Add a poster/);
+    await pressButton(/Add a poster/);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -96,7 +97,7 @@ describe("an existing tournament", () => {
     const { api } = await renderWithTournament("/tournament/tournament-1/edit");
     await typeText("Club (optional)", "");
 
-    await press("Save changes");
+    await pressButton("Save changes");
     await screen.findByText("Changes saved.");
 
     expect(api.state.tournaments).toMatchObject([{ clubName: "", posterUrl: "/posters/saved.jpg" }]);
@@ -104,9 +105,9 @@ describe("an existing tournament", () => {
 
   it("loses its poster after Remove", async () => {
     const { api } = await renderWithTournament("/tournament/tournament-1/edit");
-    await press("Remove");
+    await pressButton("Remove");
 
-    await press("Save changes");
+    await pressButton("Save changes");
     await screen.findByText("Changes saved.");
 
     expect(api.state.tournaments).toMatchObject([{ posterUrl: null }]);
@@ -121,7 +122,7 @@ describe("an existing tournament", () => {
   it("is copied a week later without its poster", async () => {
     const { api } = await renderWithTournament("/announce-tournament?copyFrom=tournament-1");
 
-    await press("Announce tournament");
+    await pressButton("Announce tournament");
     await screen.findByTestId("detail-content");
 
     expect(api.state.tournaments[1]).toMatchObject({

@@ -5,7 +5,7 @@ import { useSavedPlacesStore } from "@/stores/savedPlacesStore";
 import { createInMemoryApi } from "../../../dev/inMemoryApi/createInMemoryApi";
 import { createGame } from "../../../dev/inMemoryApi/factories";
 import { setDeviceLocale } from "../../support/deviceLocale";
-import { pressButton } from "../../support/pressButton";
+import { pressButton } from "../../support/controls";
 import { advanceTime, renderApp } from "../../support/renderApp";
 import { renderGame } from "./renderGame";
 

@@ -3,7 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 import { screen } from "expo-router/testing-library";
 import { Linking, Share } from "react-native";
 
-import { pressButton } from "../../support/pressButton";
+import { pressButton } from "../../support/controls";
 import { renderGame } from "./renderGame";
 
 jest.mock("expo-calendar/legacy", () => ({

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
-import { pressButton } from "../../support/pressButton";
+import { pressButton } from "../../support/controls";
 import { ORGANIZED_GAME, renderGame } from "./renderGame";
 
 it.each([

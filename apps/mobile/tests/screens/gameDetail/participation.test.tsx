@@ -1,7 +1,7 @@
 import { act, screen } from "expo-router/testing-library";
 
 import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
-import { pressButton } from "../../support/pressButton";
+import { pressButton } from "../../support/controls";
 import { CAMILLE, FANNY, JOINED_GAME, renderGame } from "./renderGame";
 
 describe("joining", () => {

@@ -6,7 +6,7 @@ import {
   listGameRequests,
   LYON,
   panMap,
-  pressControl,
+  pressMapControl,
   renderMap,
   withinResults
 } from "../../support/mapScreen";
@@ -17,7 +17,7 @@ const fullGame = createGame({ id: "full", pitchName: "Clos Jouve", totalPlayers:
 it("hides a full game from the map and the list with the Free seats chip", async () => {
   await renderMap({ state: { games: [openGame, fullGame] } });
 
-  await pressControl("checkbox", "Free seats");
+  await pressMapControl("checkbox", "Free seats");
 
   expect(screen.getAllByTestId("map-marker")).toHaveLength(1);
   expect(withinResults().queryByText("Clos Jouve")).toBeNull();
@@ -37,9 +37,9 @@ it("sends the filters to the server, which counts the clusters", async () => {
 
 it("updates the sheet's result count with each change", async () => {
   await renderMap({ state: { games: [openGame, fullGame] } });
-  await pressControl("button", "Filters");
+  await pressMapControl("button", "Filters");
 
-  await pressControl("switch", "Free seats only");
+  await pressMapControl("switch", "Free seats only");
 
   expect(screen.getByRole("button", { name: "Show 1 result" })).toBeOnTheScreen();
 });
@@ -47,9 +47,9 @@ it("updates the sheet's result count with each change", async () => {
 it("starts a custom date range with the coming week", async () => {
   const laterGame = createGame({ id: "later", startAt: "2027-06-09T16:00:00Z" });
   await renderMap({ state: { games: [openGame, laterGame] } });
-  await pressControl("button", "Filters");
+  await pressMapControl("button", "Filters");
 
-  await pressControl("radio", "Custom");
+  await pressMapControl("radio", "Custom");
 
   expect(screen.getByRole("button", { name: "Show 1 result" })).toBeOnTheScreen();
 });
@@ -59,9 +59,9 @@ it("restores every result on Reset", async () => {
     state: { games: [openGame, fullGame] },
     filters: { formats: ["melee"], hasPoster: true }
   });
-  await pressControl("button", "Filters, 2 active");
+  await pressMapControl("button", "Filters, 2 active");
 
-  await pressControl("button", "Reset");
+  await pressMapControl("button", "Reset");
 
   expect(screen.getByRole("button", { name: "Show 2 results" })).toBeOnTheScreen();
 });
@@ -69,14 +69,14 @@ it("restores every result on Reset", async () => {
 it("offers to clear the filters that emptied an area", async () => {
   await renderMap({ state: { games: [fullGame] }, filters: { freeSeatsOnly: true } });
 
-  await pressControl("button", "Clear filters");
+  await pressMapControl("button", "Clear filters");
 
   expect(withinResults().getByText("Clos Jouve")).toBeOnTheScreen();
 });
 
 it("keeps the filters across a restart", async () => {
   const { unmount } = await renderMap();
-  await pressControl("checkbox", "Today");
+  await pressMapControl("checkbox", "Today");
   unmount();
 
   await renderMap();
@@ -86,9 +86,9 @@ it("keeps the filters across a restart", async () => {
 
 it("asks a visitor to sign in for a role", async () => {
   await renderMap();
-  await pressControl("button", "Filters");
+  await pressMapControl("button", "Filters");
 
-  await pressControl("radio", "Joined");
+  await pressMapControl("radio", "Joined");
 
   expect(screen).toHavePathname("/sign-in");
 });
@@ -146,7 +146,7 @@ describe("tournaments only", () => {
   ])("fits the map to a tournament %s", async (_description, position) => {
     await renderMap({ state: { tournaments: [createTournament(position)] } });
 
-    await pressControl("checkbox", "Tournaments");
+    await pressMapControl("checkbox", "Tournaments");
 
     expect(getMapCamera().center).toEqual({
       lat: expect.closeTo(position.lat, 1),
@@ -157,7 +157,7 @@ describe("tournaments only", () => {
   it("stays in place when there is no tournament anywhere", async () => {
     await renderMap();
 
-    await pressControl("checkbox", "Tournaments");
+    await pressMapControl("checkbox", "Tournaments");
 
     expect(getMapCamera().center).toEqual(LYON);
     expect(screen.getByRole("heading", { name: "No tournaments found" })).toBeOnTheScreen();
@@ -165,7 +165,7 @@ describe("tournaments only", () => {
 
   it("leaves a later pan alone", async () => {
     await renderMap({ state: { tournaments: [createTournament()] } });
-    await pressControl("checkbox", "Tournaments");
+    await pressMapControl("checkbox", "Tournaments");
 
     await panMap({ lat: 48.85, lng: 2.35 });
 

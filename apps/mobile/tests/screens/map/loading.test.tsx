@@ -9,7 +9,7 @@ import {
   listGameRequests,
   LYON,
   panMap,
-  pressControl,
+  pressMapControl,
   renderMap,
   withinResults
 } from "../../support/mapScreen";
@@ -112,7 +112,7 @@ describe("after a cold start with no network", () => {
   it("filters the last pins on the device", async () => {
     await restartOffline();
 
-    await pressControl("checkbox", "Today");
+    await pressMapControl("checkbox", "Today");
 
     expect(withinResults().getByText("Place Sathonay")).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe("after a cold start with no network", () => {
   it("disables posting and says why", async () => {
     await restartOffline();
 
-    await pressControl("button", "Post");
+    await pressMapControl("button", "Post");
 
     expect(screen.getByRole("button", { name: /Post a game/ })).toBeDisabled();
     expect(screen.getByText("You are offline. Reconnect to do this.")).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from "react-native";
 
 import { createGame } from "../../../dev/inMemoryApi/factories";
 import { createFakeNotifications } from "../../../dev/notifications/createFakeNotifications";
-import { pressControl, renderMap, settleMap, withinResults } from "../../support/mapScreen";
+import { pressMapControl, renderMap, settleMap, withinResults } from "../../support/mapScreen";
 
 const state = { games: [createGame()] };
 
@@ -37,9 +37,9 @@ it("opens the item of the reminder that launched the app", async () => {
 it("opens no second sheet when locating fails behind the filters", async () => {
   const requestPermission = () => new Promise((resolve) => setTimeout(resolve, 300, false));
   await renderMap({ services: { location: { requestPermission, getPosition: async () => null } } });
-  await pressControl("button", "Show my position");
+  await pressMapControl("button", "Show my position");
 
-  await pressControl("button", "Filters");
+  await pressMapControl("button", "Filters");
 
   expect(screen.queryByText("Your position is not available")).toBeNull();
 });

@@ -8,7 +8,7 @@ import {
   getMapCamera,
   LYON,
   panMap,
-  pressControl,
+  pressMapControl,
   renderMap,
   settleMap,
   withinResults
@@ -59,7 +59,7 @@ it("returns to the device's position on Show my position", async () => {
   await renderMap({ services });
   await panMap(LYON);
 
-  await pressControl("button", "Show my position");
+  await pressMapControl("button", "Show my position");
 
   expect(getMapCamera().center).toEqual(POSITION);
 });
@@ -67,7 +67,7 @@ it("returns to the device's position on Show my position", async () => {
 it("offers the saved places when permission is denied", async () => {
   await renderMap({ place });
   await panMap(LYON);
-  await pressControl("button", "Show my position");
+  await pressMapControl("button", "Show my position");
   const notice = screen.queryByText("Your position is not available");
 
   fireEvent.press(screen.getAllByRole("button", { name: "Campsite" }).at(-1));
@@ -86,9 +86,9 @@ it("shows each item's distance from the selected place", async () => {
 it("saves a place from a long press", async () => {
   await renderMap();
   fireEvent(screen.getByTestId("map"), "mapLongPress", place);
-  await pressControl("button", "Club");
+  await pressMapControl("button", "Club");
 
-  await pressControl("button", "Save");
+  await pressMapControl("button", "Save");
 
   expect(useSavedPlacesStore.getState().places).toMatchObject([{ label: "Club", ...place }]);
 });

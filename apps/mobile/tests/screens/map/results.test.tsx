@@ -3,7 +3,14 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { createInMemoryApi } from "../../../dev/inMemoryApi/createInMemoryApi";
 import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
 import { createGame, createPlace, createTournament } from "../../../dev/inMemoryApi/factories";
-import { getMapCamera, LYON, panMap, pressControl, renderMap, withinResults } from "../../support/mapScreen";
+import {
+  getMapCamera,
+  LYON,
+  panMap,
+  pressMapControl,
+  renderMap,
+  withinResults
+} from "../../support/mapScreen";
 import { advanceTime } from "../../support/renderApp";
 
 const game = createGame();
@@ -30,23 +37,23 @@ it("opens a game from the list", async () => {
 it("summarizes a game when its pin is pressed", async () => {
   await renderMap({ state: { games: [game] } });
 
-  await pressControl("button", "Game at Place Sathonay, Today, 18:00, 2 seats free");
+  await pressMapControl("button", "Game at Place Sathonay, Today, 18:00, 2 seats free");
 
   expect(within(screen.getByTestId("summary")).getByText("Camille and Karim are playing")).toBeOnTheScreen();
 });
 
 it("opens a tournament from its summary", async () => {
   await renderMap({ state: { tournaments: [tournament] } });
-  await pressControl("button", /^Tournament: Grand Prix de Vienne/);
+  await pressMapControl("button", /^Tournament: Grand Prix de Vienne/);
 
-  await pressControl("button", "Details");
+  await pressMapControl("button", "Details");
 
   expect(screen).toHavePathname("/tournament/tournament-1");
 });
 
 it("closes the summary when the map is pressed", async () => {
   await renderMap({ state: { games: [game] } });
-  await pressControl("button", /^Game at/);
+  await pressMapControl("button", /^Game at/);
 
   fireEvent(screen.getByTestId("map"), "mapPress", LYON);
 
@@ -56,7 +63,7 @@ it("closes the summary when the map is pressed", async () => {
 it("pans to keep a low pin above its summary", async () => {
   await renderMap({ state: { games: [createGame({ lat: 45.717 })] } });
 
-  await pressControl("button", /^Game at/);
+  await pressMapControl("button", /^Game at/);
 
   expect(getMapCamera().center.lat).toBeLessThan(LYON.lat);
 });
@@ -68,7 +75,7 @@ it("lists all 40 tournaments of one pitch behind one pin", async () => {
   }));
   await renderMap({ state: { games: [game], tournaments } });
 
-  await pressControl("button", "Group of 40 tournaments");
+  await pressMapControl("button", "Group of 40 tournaments");
 
   expect(screen.getByText("At this pitch")).toBeOnTheScreen();
   expect(screen.getByTestId("results").props.data).toHaveLength(40);
@@ -80,7 +87,7 @@ it("zooms into a cluster from the server", async () => {
   api.overrideRoute(defineRoute("get", "/games", () => ({ games: [], clusters, nextCursor: null })));
   await renderMap({ api });
 
-  await pressControl("button", "Group of 420 games");
+  await pressMapControl("button", "Group of 420 games");
 
   expect(getMapCamera().zoom).toBe(15);
 });
@@ -97,7 +104,7 @@ it("shows games on both sides of the antimeridian", async () => {
 it("invites a visitor to post the first game of an empty area", async () => {
   await renderMap();
 
-  await pressControl("button", "Post the first game");
+  await pressMapControl("button", "Post the first game");
 
   expect(screen).toHavePathname("/sign-in");
 });
@@ -107,9 +114,9 @@ it.each([
   ["Announce a tournament", "/announce-tournament"]
 ])("opens the form of %s from the Post button", async (choice, pathname) => {
   await renderMap({ isSignedIn: true });
-  await pressControl("button", "Post");
+  await pressMapControl("button", "Post");
 
-  await pressControl("button", new RegExp(choice));
+  await pressMapControl("button", new RegExp(choice));
 
   expect(screen).toHavePathname(pathname);
 });
@@ -120,7 +127,7 @@ it("loads the results on Retry after a failure", async () => {
   await renderMap({ api });
   api.overrideRoute(defineRoute("get", "/games", () => ({ games: [game], clusters: [], nextCursor: null })));
 
-  await pressControl("button", "Retry");
+  await pressMapControl("button", "Retry");
 
   expect(withinResults().getByText("Place Sathonay")).toBeOnTheScreen();
 });
@@ -129,7 +136,7 @@ it("lists a searched town's games after the map has failed", async () => {
   const marseille = createPlace({ name: "Marseille", lat: 43.3, lng: 5.37 });
   await renderMap({ state: { places: [marseille], games: [createGame({ lat: 43.3, lng: 5.37 })] } });
   fireEvent(screen.getByTestId("map"), "error");
-  await pressControl("button", "Town or pitch");
+  await pressMapControl("button", "Town or pitch");
   fireEvent.changeText(screen.getByPlaceholderText("Town or pitch"), "Mars");
 
   fireEvent.press(await screen.findByRole("button", { name: /Marseille/ }));

@@ -4,6 +4,7 @@ import { createRef } from "react";
 import { GoogleMapView } from "@/services/map/GoogleMapView";
 
 const mockNativeMap = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
+const mockNativeMarker = { redraw: jest.fn() };
 
 jest.mock("react-native-maps", () => {
   const { useImperativeHandle } = jest.requireActual("react");
@@ -12,10 +13,14 @@ jest.mock("react-native-maps", () => {
     useImperativeHandle(ref, () => mockNativeMap);
     return <View testID="native-map" {...props} />;
   }
+  function Marker({ ref, ...props }) {
+    useImperativeHandle(ref, () => mockNativeMarker);
+    return <View testID="native-marker" {...props} />;
+  }
   return {
     __esModule: true,
     default: MapView,
-    Marker: (props) => <View testID="native-marker" {...props} />,
+    Marker,
     Circle: (props) => <View testID="native-circle" {...props} />,
     PROVIDER_GOOGLE: "google"
   };
@@ -113,6 +118,15 @@ it.each([
   screen.rerender(createMap({ markers: [{ ...marker, contentKey }] }));
 
   expect(isTrackingChanges()).toBe(expected);
+});
+
+it("redraws a marker after its content has changed", () => {
+  render(createMap({ markers: [marker] }));
+
+  screen.rerender(createMap({ markers: [{ ...marker, contentKey: "1" }] }));
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(mockNativeMarker.redraw).toHaveBeenCalledTimes(1);
 });
 
 it("draws the circle in meters with a translucent fill", () => {
