@@ -78,6 +78,12 @@ const config: ExpoConfig = {
     }))
   },
   web: { output: "single", favicon: "./assets/images/favicon.png" },
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY),
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY)
+    }
+  },
   plugins: [
     ["expo-router", { asyncRoutes: { web: true, default: false } }],
     ["expo-localization", { supportedLocales: ["en", "fr"] }],

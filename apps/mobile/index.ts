@@ -7,12 +7,12 @@ import { readServerUrls } from "@/config";
 import { registerApp } from "@/registerApp";
 import { createConfiguredAds } from "@/services/ads/createConfiguredAds";
 import { createDeviceServices } from "@/services/createDeviceServices";
-import { GoogleMapView } from "@/services/map/GoogleMapView";
+import { KeyedMapView } from "@/services/map/KeyedMapView";
 import { ProviderSignInButtons } from "@/services/signIn/ProviderSignInButtons";
 
 registerApp(routes, {
   ...createDeviceServices(readServerUrls()),
   ads: createConfiguredAds(),
-  MapView: GoogleMapView,
+  MapView: KeyedMapView,
   SignInButtons: ProviderSignInButtons
 });

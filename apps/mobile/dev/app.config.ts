@@ -10,13 +10,7 @@ const config: ExpoConfig = {
   icon: "../assets/images/icon.png",
   web: { ...productionConfig.web, favicon: "../assets/images/favicon.png" },
   locales: {},
-  plugins: [],
-  extra: {
-    hasGoogleMapsKey: {
-      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY),
-      ios: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY)
-    }
-  }
+  plugins: []
 };
 
 export default config;

@@ -1,0 +1,2 @@
+// The web adapter reports a missing key itself.
+export { GoogleMapView as KeyedMapView } from "./GoogleMapView";
