@@ -1,17 +1,14 @@
 import { createUser } from "../support/api";
 import { disconnectApi } from "../support/app";
+import { pressButton } from "../support/details";
 import type { Scene, SceneContext } from "./scene";
 
 const LONGEST_NAME = "Marie-Bernadette de Villeneuve";
 
-function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 async function openWelcome(context: SceneContext, nextPressCount: number): Promise<void> {
   await context.open("/", { stores: { settings: { hasSeenWelcome: false } } });
   for (let pressIndex = 0; pressIndex < nextPressCount; pressIndex += 1) {
-    await pressButton(context, context.messages.welcome.next);
+    await pressButton(context.page, context.messages.welcome.next);
   }
   await context.page.getByRole("heading", { level: 1 }).waitFor();
 }
@@ -40,7 +37,7 @@ export const accountScenes: Scene[] = [
     name: "welcome-location",
     show: async (context) => {
       await openWelcome(context, 3);
-      await pressButton(context, context.messages.welcome.consent.decline);
+      await pressButton(context.page, context.messages.welcome.consent.decline);
     }
   },
   {
@@ -54,7 +51,7 @@ export const accountScenes: Scene[] = [
     name: "sign-in-name",
     show: async (context) => {
       await context.open("/sign-in");
-      await pressButton(context, "Continue as a new player");
+      await pressButton(context.page, "Continue as a new player");
       await context.page.getByRole("textbox").waitFor();
     }
   },
@@ -100,7 +97,7 @@ export const accountScenes: Scene[] = [
       const { page, open, messages } = context;
       await open("/delete-account", { user: await createUser() });
       await page.getByRole("textbox").fill("DELETE");
-      await pressButton(context, messages.account.deletion.submit);
+      await pressButton(context.page, messages.account.deletion.submit);
       await page.getByText(messages.account.deletion.doneTitle).waitFor();
     }
   },

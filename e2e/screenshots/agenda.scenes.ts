@@ -64,6 +64,15 @@ export const agendaScenes: Scene[] = [
     show: (context) => openAgenda(context, undefined, context.messages.agenda.signedOutTitle)
   },
   {
+    name: "agenda-past-empty",
+    show: async (context) => {
+      const { agenda } = context.messages;
+      await openAgenda(context, await createUser(), agenda.empty);
+      await context.page.getByRole("radio", { name: agenda.periods.past }).click();
+      await context.page.getByText(agenda.pastEmptyTitle).waitFor();
+    }
+  },
+  {
     name: "agenda-loading",
     show: async ({ page, open }) => {
       await page.route(AGENDA_URL, () => {});

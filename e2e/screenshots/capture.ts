@@ -13,7 +13,10 @@ for (const variant of variants) {
     )) {
       test(scene.name, async ({ page }) => {
         await showScene(page, scene, variant);
-        await page.screenshot({ path: `screenshots/${variant.name}/${scene.name}.png` });
+        await page.screenshot({
+          path: `screenshots/${variant.name}/${scene.name}.png`,
+          animations: "disabled"
+        });
       });
     }
   });

@@ -1,14 +1,11 @@
 import { createPosterFile, createSeasonFile, pickFile, pickPitch } from "../forms/formSteps";
 import { createUser } from "../support/api";
+import { pressButton } from "../support/details";
 import { createGame, createRandomCoordinates, joinGame } from "../support/items";
 import { createMapStores } from "../support/map";
 import type { Scene, SceneContext } from "./scene";
 
 const LYON = { lat: 45.7691, lng: 4.8303 };
-
-function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function showFilledGameForm({ page, messages, open }: SceneContext): Promise<void> {
   await open("/post-game", { stores: createMapStores(LYON, 15) });
@@ -24,7 +21,7 @@ async function showSeasonPreview(context: SceneContext): Promise<void> {
   await pickFile(page, messages.seasonImport.file.choose, createSeasonFile());
   await pickPitch(page, "Boulodrome du Canal", messages);
   await page.getByRole("textbox", { name: messages.forms.tournament.phone }).fill("+33 6 39 98 12 34");
-  await pressButton(context, messages.seasonImport.submit);
+  await pressButton(context.page, messages.seasonImport.submit);
   await page.getByText("Coupe des mariniers").waitFor();
 }
 
@@ -43,7 +40,7 @@ const scenesByName: Record<string, Scene["show"]> = {
   },
   "form-discard": async (context) => {
     await showFilledGameForm(context);
-    await pressButton(context, context.messages.common.actions.close);
+    await pressButton(context.page, context.messages.common.actions.close);
     await context.page.getByRole("button", { name: context.messages.forms.discard.confirm }).hover();
   },
   "form-pitch-picker": async ({ page, messages, open }) => {
@@ -65,7 +62,7 @@ const scenesByName: Record<string, Scene["show"]> = {
   },
   "form-tournament-errors": async (context) => {
     await context.open("/announce-tournament");
-    await pressButton(context, context.messages.forms.tournament.submit);
+    await pressButton(context.page, context.messages.forms.tournament.submit);
     await context.page.getByText(context.messages.forms.errors.name_required).waitFor();
   },
   "form-tournament-poster": async ({ page, messages, open }) => {
@@ -81,7 +78,7 @@ const scenesByName: Record<string, Scene["show"]> = {
   "form-season-result": async (context) => {
     const { preview, result } = context.messages.seasonImport;
     await showSeasonPreview(context);
-    await pressButton(context, preview.submit_other.replace("{{count}}", "3"));
+    await pressButton(context.page, preview.submit_other.replace("{{count}}", "3"));
     await context.page.getByRole("button", { name: result.openAgenda }).waitFor();
   }
 };

@@ -6,6 +6,11 @@ import type { Scene, SceneContext } from "./scene";
 
 const NOTES = "Friendly game, spare boules for beginners.";
 const LONGEST_NAME = "Marie-Christine de La Fontaine";
+/** With the organizer, the longest name and her two guests, these fill 24 seats. */
+const PLAYER_NAMES =
+  "Karim Josette Paulo Odile Marius Fanny César Honorine Manon Ugolin Thérèse Jean-Baptiste Mireille Somchai Aïcha Lucien Noémie Raoul Yvette Zoé".split(
+    " "
+  );
 
 async function openGameAsPlayer({ page, messages, open }: SceneContext) {
   const { path, players } = await createGameWithPlayers(["Karim"], { notes: NOTES });
@@ -55,9 +60,9 @@ export const gameDetailScenes: Scene[] = [
   },
   {
     name: "game-organizing-24-players",
-    show: async ({ page, messages, open }) => {
+    show: async ({ page, open }) => {
       const { path, params, organizer, players } = await createGameWithPlayers(
-        [LONGEST_NAME, "Karim", "Josette"],
+        [LONGEST_NAME, ...PLAYER_NAMES],
         {
           pitchName: "Boulodrome intercommunal Jean-Baptiste-Clément de la Plaine",
           address: "128 avenue du Maréchal-de-Lattre-de-Tassigny, Villefranche-sur-Saône",
@@ -68,7 +73,7 @@ export const gameDetailScenes: Scene[] = [
       );
       await players[0]?.client.PUT("/games/{game_id}/guests", { params, body: { guestCount: 2 } });
       await open(path, { user: organizer });
-      await page.getByText(messages.games.guests.add).scrollIntoViewIfNeeded();
+      await page.getByTestId("detail-content").getByText("Marius").scrollIntoViewIfNeeded();
     }
   },
   {
@@ -108,6 +113,24 @@ export const gameDetailScenes: Scene[] = [
       await page.route("**/games/pending", () => {});
       await open("/game/pending");
       await page.getByRole("button", { name: messages.common.actions.back }).waitFor();
+      // A link shows the server's summary instead; the skeleton is what a tap inside the app shows.
+      await page.evaluate(() => document.getElementById("share-summary")?.remove());
+    }
+  },
+  {
+    name: "game-error",
+    show: async ({ page, messages, open }) => {
+      await page.route("**/games/failing", (route) => route.fulfill({ status: 500 }));
+      await open("/game/failing");
+      await page.getByText(messages.common.loadFailed).waitFor();
+    }
+  },
+  {
+    name: "game-shared-page",
+    show: async ({ page, open }) => {
+      await page.route("**/*.js", (route) => route.abort());
+      await open((await createGameWithPlayers(["Karim"], { notes: NOTES })).path);
+      await page.getByText(NOTES).waitFor();
     }
   },
   {

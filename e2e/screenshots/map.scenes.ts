@@ -15,7 +15,8 @@ function isGamesQuery(url: URL): boolean {
 
 function findPins(page: Page, labelTemplate: string) {
   const [labelPrefix = ""] = labelTemplate.split("{{");
-  return page.getByRole("button", { name: new RegExp(`^${labelPrefix}`) });
+  // Playwright turns the no-break spaces of a name into plain ones, but not those of a pattern.
+  return page.getByRole("button", { name: new RegExp(`^${labelPrefix.replace(/\s/g, " ")}`) });
 }
 
 async function openMap(
@@ -91,6 +92,7 @@ export const mapScenes: Scene[] = [
       await openMap(context);
       await openSheet(context, context.messages.filters.title);
       await context.page.getByRole("radio", { name: context.messages.filters.date.custom }).click();
+      await context.page.getByRole("radio", { name: "5 km", exact: true }).click();
     }
   },
   {
