@@ -39,6 +39,18 @@
         display: flex;
         flex: 1;
       }
+      /* The splash: shown while the scripts load, then covered by the app's first screen. */
+      body::before {
+        content: "";
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        width: 88px;
+        height: 88px;
+        margin: auto;
+        border-radius: 22px;
+        background: url("/apple-touch-icon.png") center / cover;
+      }
     </style>
   </head>
   <body>
