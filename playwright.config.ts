@@ -8,6 +8,7 @@ import { findChromium } from "./scripts/prerequisites";
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
