@@ -12,8 +12,8 @@ import { SeasonResultStep } from "@/components/seasonImport/SeasonResultStep";
 import { Text } from "@/components/ui";
 import { useFormSubmission } from "@/hooks/forms/useFormSubmission";
 import { useSchemaForm } from "@/hooks/forms/useSchemaForm";
-import { useFeedback } from "@/hooks/sound/useFeedback";
 import { useApi } from "@/providers/ServicesProvider";
+import { playFeedback } from "@/services/audio/playFeedback";
 import { createSeasonSchema, EMPTY_SEASON_VALUES } from "@/utilities/forms/seasonForm";
 import { describeSeasonRefusal } from "@/utilities/forms/seasonMessages";
 
@@ -21,7 +21,6 @@ import { describeSeasonRefusal } from "@/utilities/forms/seasonMessages";
 export function ImportSeasonScreen() {
   const { t } = useTranslation("seasonImport");
   const api = useApi();
-  const playFeedback = useFeedback();
   const [season, setSeason] = useState<CheckedSeason | null>(null);
   const [result, setResult] = useState<SeasonImportResult | null>(null);
   const form = useSchemaForm(EMPTY_SEASON_VALUES, createSeasonSchema);

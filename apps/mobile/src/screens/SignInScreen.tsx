@@ -7,7 +7,7 @@ import { DisplayNameForm } from "@/components/account/DisplayNameForm";
 import { SignInHero } from "@/components/signIn/SignInHero";
 import { SignInOptions } from "@/components/signIn/SignInOptions";
 import { Button, Screen, Text } from "@/components/ui";
-import { settlePendingAction } from "@/hooks/session/useRequireSignIn";
+import { settlePendingAction } from "@/services/session/requireSignIn";
 import { useSessionUser } from "@/stores/sessionStore";
 import { createStyles, spacing } from "@/theme";
 import { goBack } from "@/utilities/navigation/goBack";

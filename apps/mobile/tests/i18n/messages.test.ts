@@ -14,6 +14,10 @@ it("has the same placeholders in French as in English", () => {
   expect(listPlaceholders(fr).sort()).toEqual(listPlaceholders(en).sort());
 });
 
+it("has no breaking space before French double punctuation or inside guillemets", () => {
+  expect(JSON.stringify(fr).match(/.{0,20}( [?!:;»]|« )/g)).toBeNull();
+});
+
 it.each([
   [["fr-CA", "en-CA"], "fr-CA"],
   [["de-CH", "fr-CH"], "fr-CH"],

@@ -44,6 +44,15 @@ it("counts only the games within the distance", async () => {
   expect(await screen.findByText(/^1 game within/)).toBeOnTheScreen();
 });
 
+it("says when the count cannot be loaded", async () => {
+  const api = createInMemoryApi();
+  api.refuse("get", "/games", { status: 429, code: "rate_limited" });
+
+  await renderWithHome({ api });
+
+  expect(await screen.findByText("Games not loaded")).toBeOnTheScreen();
+});
+
 it("counts with cells of at most 4 characters and no token", async () => {
   const { api } = await renderWithHome({ isSignedIn: true });
   await screen.findByText(/^No game within/);

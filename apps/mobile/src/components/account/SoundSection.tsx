@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Card, Section } from "@/components/ui";
-import { useFeedback } from "@/hooks/sound/useFeedback";
+import { playFeedback } from "@/services/audio/playFeedback";
 import { updateSettings, useSettingsStore } from "@/stores/settingsStore";
 import { createStyles, spacing } from "@/theme";
 
@@ -10,7 +10,6 @@ import { VolumeRow } from "./VolumeRow";
 export function SoundSection() {
   const { t } = useTranslation("account");
   const styles = useStyles();
-  const playFeedback = useFeedback();
   const sfxVolume = useSettingsStore((settings) => settings.sfxVolume);
   const musicVolume = useSettingsStore((settings) => settings.musicVolume);
   return (

@@ -7,7 +7,7 @@ import { CardListSkeleton, SectionLabel } from "@/components/ui";
 import { useMarkChangesSeen } from "@/hooks/agenda/useMarkChangesSeen";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { createStyles, layout, spacing, useTheme } from "@/theme";
-import { getItemPath, type AgendaItem } from "@/utilities/agenda/agendaItem";
+import { getAgendaItemPath, type AgendaItem } from "@/utilities/agenda/agendaItem";
 import { groupByDay, type AgendaRow } from "@/utilities/agenda/groupByDay";
 
 import { AgendaCard } from "./AgendaCard";
@@ -46,7 +46,7 @@ export function AgendaList({
 
   function openItem(item: AgendaItem) {
     if (item.unseenChanges.length > 0) markChangesSeen([item]);
-    router.navigate(getItemPath(item));
+    router.navigate(getAgendaItemPath(item));
   }
 
   function renderRow({ item: row }: { item: AgendaRow }) {

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui";
 import { useUpcomingAgenda } from "@/hooks/agenda/useUpcomingAgenda";
 import { useNow } from "@/hooks/useNow";
 import { useApi } from "@/providers/ServicesProvider";
-import { getItemPath, getStartTime } from "@/utilities/agenda/agendaItem";
+import { getAgendaItemPath, getStartTime } from "@/utilities/agenda/agendaItem";
 
 import { AgendaList } from "./AgendaList";
 import { AgendaPlaceholder } from "./AgendaPlaceholder";
@@ -16,10 +16,10 @@ export function PastAgenda() {
   const now = useNow();
   const agenda = useInfiniteQuery(createPastAgendaQuery(useApi()));
   const loadedItems = agenda.data?.pages.flatMap((page) => page.items) ?? [];
-  const loadedPaths = new Set(loadedItems.map(getItemPath));
+  const loadedPaths = new Set(loadedItems.map(getAgendaItemPath));
   // A latecomer with no signal still finds the item that started after the last sync.
   const justStartedItems = (useUpcomingAgenda().data ?? [])
-    .filter((item) => getStartTime(item) <= now.getTime() && !loadedPaths.has(getItemPath(item)))
+    .filter((item) => getStartTime(item) <= now.getTime() && !loadedPaths.has(getAgendaItemPath(item)))
     .reverse();
 
   function loadNextPage() {

@@ -2,15 +2,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/dateTime/DateTimeInput";
-import { Section, Text } from "@/components/ui";
+import { ChipGroup, Section, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { updateFilters, useFiltersStore } from "@/stores/filtersStore";
 import { createStyles, spacing } from "@/theme";
 import { changeCustomDate } from "@/utilities/filters/dateInterval";
 import { DATE_RANGES, type Filters } from "@/utilities/filters/filters";
 import { addCalendarDays, readWallClock } from "@/utilities/forms/wallClock";
-
-import { ChipGroup } from "./ChipGroup";
 
 const DEFAULT_DAY_COUNT = 7;
 

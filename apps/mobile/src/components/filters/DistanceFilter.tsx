@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { Notice, Section } from "@/components/ui";
+import { ChipGroup, Notice, Section } from "@/components/ui";
 import { useDistanceOrigin } from "@/hooks/map/useDistanceOrigin";
 import { updateFilters, useFiltersStore } from "@/stores/filtersStore";
 import { formatDistance } from "@/utilities/format/numbers";
 
-import { ChipGroup } from "./ChipGroup";
+import { DistanceSlider } from "./DistanceSlider";
 
-const DISTANCES_KM = [null, 1, 2, 5, 10, 20, 50, 100];
+const PRESET_DISTANCES_KM = [null, 1, 2, 5, 10, 20, 50, 100];
 
 export function DistanceFilter({ onChooseOrigin }: { onChooseOrigin: () => void }) {
   const { t } = useTranslation("filters");
@@ -30,11 +30,12 @@ export function DistanceFilter({ onChooseOrigin }: { onChooseOrigin: () => void 
     <Section title={title}>
       <ChipGroup
         label={title}
-        values={DISTANCES_KM}
+        values={PRESET_DISTANCES_KM}
         getLabel={(distanceKm) => (distanceKm === null ? t("distance.any") : formatDistance(distanceKm))}
         selection={maxDistanceKm}
         onPress={(distanceKm) => updateFilters({ maxDistanceKm: distanceKm })}
       />
+      {maxDistanceKm !== null && <DistanceSlider distanceKm={maxDistanceKm} />}
     </Section>
   );
 }

@@ -4,17 +4,17 @@ import { View } from "react-native";
 import {
   Button,
   Card,
+  ChipGroup,
   Section,
   SegmentedControl,
   Sheet,
-  type SheetController,
-  SwitchRow
+  SwitchRow,
+  type SheetController
 } from "@/components/ui";
 import { resetFilters, updateFilters, useFiltersStore } from "@/stores/filtersStore";
 import { createStyles, spacing } from "@/theme";
 import { FORMATS, KINDS, toggleValue } from "@/utilities/filters/filters";
 
-import { ChipGroup } from "./ChipGroup";
 import { DateFilter } from "./DateFilter";
 import { DistanceFilter } from "./DistanceFilter";
 import { RoleFilter } from "./RoleFilter";

@@ -1,19 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import { Section, type SheetController, Text } from "@/components/ui";
+import { ChipGroup, Section, Text, type SheetController } from "@/components/ui";
 import { useActiveFilters } from "@/hooks/map/useActiveFilters";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
+import { requireSignIn } from "@/services/session/requireSignIn";
 import { updateFilters } from "@/stores/filtersStore";
 import { useSessionUser } from "@/stores/sessionStore";
 import { type Filters, ROLES } from "@/utilities/filters/filters";
-
-import { ChipGroup } from "./ChipGroup";
 
 export function RoleFilter({ sheet }: { sheet: SheetController }) {
   const { t } = useTranslation("filters");
   const selectedRole = useActiveFilters().role;
   const isSignedIn = useSessionUser() !== null;
-  const requireSignIn = useRequireSignIn();
 
   function selectRole(role: Filters["role"]): void {
     if (isSignedIn || role === "all") updateFilters({ role });

@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { Card, Section, SwitchRow } from "@/components/ui";
+import { Card, ChipGroup, Section, SwitchRow } from "@/components/ui";
 import { updateFilters, useFiltersStore } from "@/stores/filtersStore";
 import { CATEGORIES, toggleValue } from "@/utilities/filters/filters";
-
-import { ChipGroup } from "./ChipGroup";
 
 export function TournamentFilters() {
   const { t } = useTranslation(["filters", "common"]);

@@ -10,6 +10,7 @@ import { useSchemaForm } from "@/hooks/forms/useSchemaForm";
 import { useStoreSavedItem } from "@/hooks/forms/useStoreSavedItem";
 import { useApi } from "@/providers/ServicesProvider";
 import { showToast } from "@/services/toast";
+import { correctStartTime } from "@/utilities/forms/correctStartTime";
 import { createGameSchema, createSavedGameValues, type GameFormValues } from "@/utilities/forms/gameForm";
 import { pickChangedFields } from "@/utilities/forms/pickChangedFields";
 import { goBack } from "@/utilities/navigation/goBack";
@@ -25,8 +26,12 @@ export function EditGameForm({ game }: { game: Schemas["GameDetail"] }) {
   );
   const { submit, isSending, isSent } = useFormSubmission({
     form,
-    send: ({ guestCount, weekCount, ...fields }) =>
-      updateGame(api, game.id, pickChangedFields(fields, game)).then(storeGame),
+    async send({ guestCount, weekCount, ...fields }) {
+      const values = form.getValues();
+      const savedGame = await updateGame(api, game.id, pickChangedFields(fields, game));
+      const sendStartAt = (startAt: string) => updateGame(api, game.id, { startAt });
+      return correctStartTime(savedGame, values, sendStartAt).then(storeGame);
+    },
     onSent() {
       showToast(t("changesSaved"));
       goBack();

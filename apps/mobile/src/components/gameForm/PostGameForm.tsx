@@ -10,6 +10,7 @@ import { useSchemaForm } from "@/hooks/forms/useSchemaForm";
 import { useStoreSavedItem } from "@/hooks/forms/useStoreSavedItem";
 import { useApi } from "@/providers/ServicesProvider";
 import { showToast } from "@/services/toast";
+import { correctStartTime } from "@/utilities/forms/correctStartTime";
 import { createGameSchema, type GameFormValues } from "@/utilities/forms/gameForm";
 
 import { GameFormFields } from "./GameFormFields";
@@ -26,7 +27,13 @@ export function PostGameForm({ initialValues }: { initialValues: GameFormValues 
   const weekCount = useWatch({ control: form.control, name: "weekCount" });
   const { submit, isSending, isSent } = useFormSubmission({
     form,
-    send: (fields) => postGame(api, fields, idempotencyKey).then(storeGame),
+    async send(fields) {
+      const values = form.getValues();
+      const game = await postGame(api, fields, idempotencyKey);
+      // With the same key, the server edits the games that it created, one for each week.
+      const sendStartAt = (startAt: string) => postGame(api, { ...fields, startAt }, idempotencyKey);
+      return correctStartTime(game, values, sendStartAt).then(storeGame);
+    },
     onSent(game, fields) {
       openPostedGame(game);
       if (fields.weekCount > 1) showToast(t("game.postedWeekly", { count: fields.weekCount }));

@@ -2,12 +2,11 @@ import { router, type Href } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Card, ListRow, Notice, Sheet, type SheetController } from "@/components/ui";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { requireSignIn } from "@/services/session/requireSignIn";
 
 export function PostChooserSheet({ sheet }: { sheet: SheetController }) {
   const { t } = useTranslation(["map", "common"]);
-  const requireSignIn = useRequireSignIn();
   const isOnline = useIsOnline();
 
   function openForm(href: Href): void {

@@ -6,8 +6,8 @@ import { Button, CardListSkeleton, Text } from "@/components/ui";
 import type { ButtonProps } from "@/components/ui/Button";
 import { useActiveFilters } from "@/hooks/map/useActiveFilters";
 import type { MapResults } from "@/hooks/map/useMapResults";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { requireSignIn } from "@/services/session/requireSignIn";
 import { resetFilters } from "@/stores/filtersStore";
 import { createStyles, spacing } from "@/theme";
 import { countActiveFilters } from "@/utilities/filters/filters";
@@ -17,7 +17,6 @@ export function ResultsEmptyState({ results: { status, retry } }: { results: Map
   const { t } = useTranslation(["map", "common"]);
   const styles = useStyles();
   const hasFilters = countActiveFilters(useActiveFilters()) > 0;
-  const requireSignIn = useRequireSignIn();
   const isOnline = useIsOnline();
 
   function getAdvice(): { message: string; action?: ButtonProps } {

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 
+import { getItemPath } from "@/utilities/details/detailItem";
 import type { MapItem } from "@/utilities/map/mapItems";
 
 export function openItem({ kind, pin }: MapItem): void {
-  router.navigate(`/${kind}/${pin.id}`);
+  router.navigate(getItemPath({ kind, id: pin.id }));
 }

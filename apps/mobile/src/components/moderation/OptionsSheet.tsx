@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import type { PublicUser, ReportTarget } from "@/api/moderation";
 import { ListRow, Sheet, Text, useSheet, type SheetController } from "@/components/ui";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { requireSignIn } from "@/services/session/requireSignIn";
 
 import { BlockSheet } from "./BlockSheet";
 import { ReportSheet } from "./ReportSheet";
@@ -28,7 +28,6 @@ export function OptionsSheet({
 }: OptionsSheetProps) {
   const { t } = useTranslation(["moderation", "common"]);
   const isOnline = useIsOnline();
-  const requireSignIn = useRequireSignIn();
   const reportSheet = useSheet();
   const blockSheet = useSheet();
 

@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { Report } from "@/api/moderation";
-import { Chip, Section } from "@/components/ui";
-import { createStyles, spacing } from "@/theme";
+import { ChipGroup, Section } from "@/components/ui";
 
 const REASONS: Report["reason"][] = ["spam", "offensive", "harassment", "misleading", "other"];
 
@@ -14,24 +12,15 @@ interface ReportReasonPickerProps {
 
 export function ReportReasonPicker({ value, onChange }: ReportReasonPickerProps) {
   const { t } = useTranslation("moderation");
-  const styles = useStyles();
   return (
     <Section title={t("report.reasonLabel")}>
-      <View role="radiogroup" aria-label={t("report.reasonLabel")} style={styles.chips}>
-        {REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            role="radio"
-            label={t(`report.reasons.${reason}`)}
-            isSelected={reason === value}
-            onPress={() => onChange(reason)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={t("report.reasonLabel")}
+        values={REASONS}
+        getLabel={(reason) => t(`report.reasons.${reason}`)}
+        selection={value}
+        onPress={onChange}
+      />
     </Section>
   );
 }
-
-const useStyles = createStyles(() => ({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm }
-}));

@@ -1,9 +1,10 @@
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
 import { MapCanvas } from "@/components/map/MapCanvas";
 import { Text } from "@/components/ui";
+import { useStableCallback } from "@/hooks/map/useStableCallback";
 import { useKnownPitches } from "@/hooks/pitchPicker/useKnownPitches";
 import type { PitchDraftController } from "@/hooks/pitchPicker/usePitchDraft";
 import { createStyles, layout, radius, useIsWideLayout } from "@/theme";
@@ -23,15 +24,10 @@ export function PitchMap({ controller }: { controller: PitchDraftController }) {
   const [initialCamera] = useState(draft.camera);
   const knownPitches = useKnownPitches(draft.camera);
 
-  // The map needs a stable handler, while the pitches change with every pan.
-  const latest = useRef({ knownPitches, selectPlace });
-  useLayoutEffect(() => {
-    latest.current = { knownPitches, selectPlace };
+  const selectMarker = useStableCallback((markerId: string) => {
+    const knownPitch = knownPitches.find((each) => getKnownPitchId(each) === markerId);
+    if (knownPitch) selectPlace(knownPitch);
   });
-  const selectMarker = useCallback((markerId: string) => {
-    const knownPitch = latest.current.knownPitches.find((each) => getKnownPitchId(each) === markerId);
-    if (knownPitch) latest.current.selectPlace(knownPitch);
-  }, []);
 
   function movePinTo(center: Coordinates): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();

@@ -13,9 +13,9 @@ import { formatDistance } from "@/utilities/format/numbers";
 function NearbyGamesBadge({ place }: { place: SavedPlace }) {
   const { t } = useTranslation("places");
   const isOnline = useIsOnline();
-  const { gameCount, radiusKm } = useNearbyGameCount(place);
+  const { gameCount, radiusKm, isError } = useNearbyGameCount(place);
   if (gameCount === undefined) {
-    return isOnline ? (
+    return isOnline && !isError ? (
       <Skeleton width={150} height={24} borderRadius={radius.lg} />
     ) : (
       <Badge tone="neutral" label={t("countUnavailable")} />

@@ -11,8 +11,8 @@ import {
   type SeasonPreview
 } from "@/api/seasonImport";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
 import { useApi } from "@/providers/ServicesProvider";
+import { requireSignIn } from "@/services/session/requireSignIn";
 import { createStyles, layout, spacing } from "@/theme";
 
 import { SeasonFileCard } from "./SeasonFileCard";
@@ -43,7 +43,6 @@ export function SeasonPreviewStep({
   const styles = useStyles();
   const api = useApi();
   const queryClient = useQueryClient();
-  const requireSignIn = useRequireSignIn();
   const previewMutation = useMutation({
     mutationFn: (nextFields: SeasonFields) => previewSeason(api, nextFields),
     onSuccess: (nextPreview, nextFields) => onChange({ fields: nextFields, preview: nextPreview })

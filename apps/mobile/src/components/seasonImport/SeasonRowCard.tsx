@@ -9,7 +9,7 @@ import { joinFacts } from "@/utilities/format/joinFacts";
 import { formatEntryFee } from "@/utilities/format/numbers";
 import { describeRowProblem } from "@/utilities/forms/seasonMessages";
 
-export const STATUS_LOOKS: Record<SeasonRow["status"], { icon: IconName; tone: Tone }> = {
+export const STATUS_STYLES: Record<SeasonRow["status"], { icon: IconName; tone: Tone }> = {
   valid: { icon: "checkmark", tone: "accent" },
   duplicate: { icon: "checkmark-done", tone: "neutral" },
   invalid: { icon: "alert-circle-outline", tone: "danger" }
@@ -32,7 +32,7 @@ export function SeasonRowCard({ row, preview }: { row: SeasonRow; preview: Seaso
   ].filter(Boolean);
   return (
     <Card style={styles.card}>
-      <IconTile {...STATUS_LOOKS[row.status]} />
+      <IconTile {...STATUS_STYLES[row.status]} />
       <View accessible style={styles.texts}>
         <Text variant="cardTitle">{joinFacts(row.status === "invalid" && rowLabel, row.name)}</Text>
         <Text variant="secondary" color="textMuted">

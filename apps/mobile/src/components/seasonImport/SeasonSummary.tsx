@@ -6,7 +6,7 @@ import type { SeasonPreview, SeasonRow } from "@/api/seasonImport";
 import { Badge, Notice, Section, SegmentedControl, Text } from "@/components/ui";
 import { createStyles, spacing } from "@/theme";
 
-import { STATUS_LOOKS } from "./SeasonRowCard";
+import { STATUS_STYLES } from "./SeasonRowCard";
 
 const STATUSES = ["valid", "duplicate", "invalid"] as const;
 const DATE_ORDERS = ["day_first", "month_first"] as const;
@@ -45,7 +45,7 @@ export function SeasonSummary({ preview, onChangeDateOrder }: SeasonSummaryProps
         {STATUSES.filter((status) => countRows(preview, status) > 0).map((status) => (
           <Badge
             key={status}
-            {...STATUS_LOOKS[status]}
+            {...STATUS_STYLES[status]}
             label={t(status, { count: countRows(preview, status) })}
           />
         ))}

@@ -6,10 +6,12 @@ import { updateTournament } from "@/api/tournamentWrites";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { Notice } from "@/components/ui";
 import { useFormSubmission } from "@/hooks/forms/useFormSubmission";
+import { usePosterPicker } from "@/hooks/forms/usePosterPicker";
 import { useSchemaForm } from "@/hooks/forms/useSchemaForm";
 import { useStoreSavedItem } from "@/hooks/forms/useStoreSavedItem";
 import { useServices } from "@/providers/ServicesProvider";
 import { showToast } from "@/services/toast";
+import { correctStartTime } from "@/utilities/forms/correctStartTime";
 import { pickChangedFields } from "@/utilities/forms/pickChangedFields";
 import {
   createSavedTournamentValues,
@@ -30,12 +32,16 @@ export function EditTournamentForm({ tournament }: { tournament: Schemas["Tourna
     (values: TournamentFormValues) =>
       createTournamentSchema(values, { now: new Date(), savedStartAt: tournament.startAt })
   );
+  const posterPicker = usePosterPicker(form);
   const { submit, isSending, isSent } = useFormSubmission({
     form,
-    send(fields) {
+    async send(fields) {
+      const values = form.getValues();
       // The currency on screen is always sent, or the server would derive one from a moved pitch.
       const changes = { ...pickChangedFields(fields, { ...tournament, poster }), currency: fields.currency };
-      return updateTournament(api, tournament.id, changes).then(storeTournament);
+      const savedTournament = await updateTournament(api, tournament.id, changes);
+      const sendStartAt = (startAt: string) => updateTournament(api, tournament.id, { startAt });
+      return correctStartTime(savedTournament, values, sendStartAt).then(storeTournament);
     },
     onSent() {
       showToast(t("changesSaved"));
@@ -47,7 +53,12 @@ export function EditTournamentForm({ tournament }: { tournament: Schemas["Tourna
       <FormScreen
         title={t("tournament.editTitle")}
         hasUnsavedChanges={form.formState.isDirty && !isSent}
-        submitButton={{ label: t("saveChanges"), isLoading: isSending, onPress: submit }}
+        submitButton={{
+          label: t("saveChanges"),
+          isLoading: isSending,
+          isDisabled: posterPicker.isPicking,
+          onPress: submit
+        }}
       >
         {tournament.approved && (
           <Notice
@@ -56,7 +67,7 @@ export function EditTournamentForm({ tournament }: { tournament: Schemas["Tourna
             message={t("tournament.approvalNotice")}
           />
         )}
-        <TournamentFormFields />
+        <TournamentFormFields posterPicker={posterPicker} />
         {tournament.followerCount > 0 && (
           <Notice icon="notifications-outline" message={t("tournament.changeNotice")} />
         )}

@@ -6,18 +6,17 @@ import { View } from "react-native";
 import { FieldSection } from "@/components/forms/FieldSection";
 import { PickFileButton } from "@/components/forms/PickFileButton";
 import { Button, Card } from "@/components/ui";
-import { usePosterPicker } from "@/hooks/forms/usePosterPicker";
+import type { PosterPicker } from "@/hooks/forms/usePosterPicker";
 import { createStyles, radius, spacing } from "@/theme";
 import type { TournamentFormValues } from "@/utilities/forms/tournamentForm";
 
-export function PosterField() {
+export function PosterField({ picker: { openPicker, isPicking, error } }: { picker: PosterPicker }) {
   const { t } = useTranslation("forms", { keyPrefix: "poster" });
   const styles = useStyles();
   const {
     field: { ref, value: uri, onChange },
     fieldState
   } = useController<TournamentFormValues, "poster">({ name: "poster" });
-  const { openPicker, isPicking, error } = usePosterPicker(onChange);
   return (
     <FieldSection title={t("section")} ref={ref} error={error ?? fieldState.error?.message}>
       {uri ? (

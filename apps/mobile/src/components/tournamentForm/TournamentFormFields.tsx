@@ -5,13 +5,14 @@ import { FormTextField } from "@/components/forms/FormTextField";
 import { HostFields } from "@/components/forms/HostFields";
 import { PitchField } from "@/components/forms/PitchField";
 import { StartField } from "@/components/forms/StartField";
+import type { PosterPicker } from "@/hooks/forms/usePosterPicker";
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@/utilities/forms/tournamentForm";
 
 import { CategoryField } from "./CategoryField";
 import { EntryFeeField } from "./EntryFeeField";
 import { PosterField } from "./PosterField";
 
-export function TournamentFormFields() {
+export function TournamentFormFields({ posterPicker }: { posterPicker: PosterPicker }) {
   const { t } = useTranslation("forms", { keyPrefix: "tournament" });
   return (
     <>
@@ -26,7 +27,7 @@ export function TournamentFormFields() {
       <FormatField />
       <CategoryField />
       <EntryFeeField />
-      <PosterField />
+      <PosterField picker={posterPicker} />
       <HostFields />
       <FormTextField
         name="description"

@@ -8,11 +8,11 @@ import { statusStyles } from "@/components/details/statusStyles";
 import { Button } from "@/components/ui";
 import { useDetailMutation } from "@/hooks/details/useDetailMutation";
 import { useRequestReminderPermission } from "@/hooks/reminders/useRequestReminderPermission";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
-import { useFeedback } from "@/hooks/sound/useFeedback";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { useApi } from "@/providers/ServicesProvider";
+import { playFeedback } from "@/services/audio/playFeedback";
+import { requireSignIn } from "@/services/session/requireSignIn";
 import { getEndedStatus } from "@/utilities/details/getEndedStatus";
 
 interface FollowButtonProps {
@@ -26,8 +26,6 @@ export function FollowButton({ tournament, style }: FollowButtonProps) {
   const { t } = useTranslation("tournaments");
   const api = useApi();
   const isOnline = useIsOnline();
-  const requireSignIn = useRequireSignIn();
-  const playFeedback = useFeedback();
   const requestReminderPermission = useRequestReminderPermission();
   const status = getEndedStatus(tournament, useNow()) ?? tournament.role;
   const { mutate, isPending } = useDetailMutation({

@@ -4,6 +4,7 @@ export { Boule } from "./Boule";
 export { Button } from "./Button";
 export { Card } from "./Card";
 export { Chip } from "./Chip";
+export { ChipGroup } from "./ChipGroup";
 export { ConfirmSheet } from "./ConfirmSheet";
 export { EmptyState } from "./EmptyState";
 export { ErrorState, OfflineState } from "./ErrorState";

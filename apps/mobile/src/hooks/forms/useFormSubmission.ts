@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 
 import { ApiError, hasErrorStatus } from "@/api/errors";
 import { getErrorMessage } from "@/api/getErrorMessage";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
+import { requireSignIn } from "@/services/session/requireSignIn";
 import { showErrorToast } from "@/services/toast";
 import { listFieldMessages, type FieldMessage } from "@/utilities/forms/fieldMessages";
 
@@ -24,7 +24,6 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>({
   onSent,
   describeRefusal = listFieldMessages
 }: FormSubmissionOptions<Values, Output, Result>) {
-  const requireSignIn = useRequireSignIn();
   const mutation = useMutation({
     mutationFn: (output: Output) => send(output),
     meta: { hasOwnErrorDisplay: true }

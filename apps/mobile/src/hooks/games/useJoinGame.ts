@@ -4,15 +4,13 @@ import { joinGame, joinWaitlist, type GamePin } from "@/api/games";
 import { gameKeys } from "@/api/queryKeys";
 import { useDetailMutation } from "@/hooks/details/useDetailMutation";
 import { useRequestReminderPermission } from "@/hooks/reminders/useRequestReminderPermission";
-import { useRequireSignIn } from "@/hooks/session/useRequireSignIn";
-import { useFeedback } from "@/hooks/sound/useFeedback";
 import { useApi } from "@/providers/ServicesProvider";
+import { playFeedback } from "@/services/audio/playFeedback";
+import { requireSignIn } from "@/services/session/requireSignIn";
 
 /** `join` takes a seat, or joins the waitlist of a full game. A visitor signs in first. */
 export function useJoinGame(game: GamePin): { join: () => void; isJoining: boolean } {
   const api = useApi();
-  const requireSignIn = useRequireSignIn();
-  const playFeedback = useFeedback();
   const requestReminderPermission = useRequestReminderPermission();
   // Shared by every caller, so that the Join button also spins after a tap on a free seat.
   const mutationKey = ["join", game.id];

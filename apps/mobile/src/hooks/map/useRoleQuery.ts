@@ -3,6 +3,7 @@ import { useCallback } from "react";
 
 import { createUpcomingAgendaQuery } from "@/api/agenda";
 import { useApi } from "@/providers/ServicesProvider";
+import type { AgendaItem } from "@/utilities/agenda/agendaItem";
 import type { Filters } from "@/utilities/filters/filters";
 import { listRoleItems } from "@/utilities/filters/roleItems";
 import type { MapContent } from "@/utilities/map/mapItems";
@@ -10,7 +11,7 @@ import type { MapContent } from "@/utilities/map/mapItems";
 /** The agenda's items for a role filter. "all" loads nothing. */
 export function useRoleQuery(role: Filters["role"]): UseQueryResult<MapContent> {
   const selectContent = useCallback(
-    (items: Parameters<typeof listRoleItems>[0]) => ({ items: listRoleItems(items, role), clusters: [] }),
+    (items: AgendaItem[]) => ({ items: listRoleItems(items, role), clusters: [] }),
     [role]
   );
   return useQuery({ ...createUpcomingAgendaQuery(useApi()), enabled: role !== "all", select: selectContent });

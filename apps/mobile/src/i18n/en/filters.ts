@@ -20,6 +20,7 @@ export const filters = {
     title: "Distance",
     titleWithOrigin: "Distance from {{origin}}",
     any: "Any distance",
+    maximum: "Maximum distance",
     needsOrigin: "Distances are measured from a saved place or from your position.",
     chooseOrigin: "Choose a place"
   },

@@ -16,7 +16,7 @@ export const agenda: typeof english = {
   roles: {
     organizing: "Vous organisez",
     joined: "Vous jouez",
-    waiting: "Nº {{position}} en attente",
+    waiting: "N° {{position}} en attente",
     following: "Suivi",
     removed: "Place retirée"
   },
@@ -26,19 +26,19 @@ export const agenda: typeof english = {
     time_changed: "Nouvel horaire",
     pitch_changed: "Nouveau terrain",
     promoted: "Vous avez une place",
-    seat_available: "Une place est libre : faites vite"
+    seat_available: "Une place est libre : faites vite"
   },
   changedCount_one: "Un de vos rendez-vous a changé.",
   changedCount_other: "{{count}} de vos rendez-vous ont changé.",
   markSeen: "C’est noté",
   reminders: {
     channelName: "Rappels",
-    gameTitle: "Pétanque à {{time}} : {{name}}",
+    gameTitle: "Pétanque à {{time}} : {{name}}",
     tournamentTitle: "{{name}} commence à {{time}}",
     onPhone: "Les rappels arrivent sur l’application mobile.",
     off: "Les rappels sont désactivés, car les notifications ne sont pas autorisées.",
     turnOn: "Activer les rappels",
-    inexact: "Android peut retarder les rappels si vous n’autorisez pas « Alarmes et rappels ».",
+    inexact: "Android peut retarder les rappels si vous n’autorisez pas « Alarmes et rappels ».",
     allowExact: "Ouvrir le réglage"
   }
 };

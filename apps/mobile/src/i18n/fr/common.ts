@@ -26,13 +26,13 @@ export const common: typeof english = {
     signIn: "Se connecter",
     undo: "Annuler"
   },
-  stepper: { decrease: "{{label}} : un de moins", increase: "{{label}} : un de plus" },
+  stepper: { decrease: "{{label}} : un de moins", increase: "{{label}} : un de plus" },
   offline: {
     title: "Hors ligne",
     message: "Dernières données chargées.",
     stateTitle: "Vous êtes hors ligne",
     stateMessage: "Le chargement reprendra tout seul dès le retour de la connexion.",
-    actionDisabled: "Vous êtes hors ligne. Reconnectez-vous pour continuer."
+    actionDisabled: "Vous êtes hors ligne. Il faut du réseau pour continuer."
   },
   format: {
     singles: "Tête-à-tête",

@@ -2,7 +2,7 @@ import type { filters as english } from "../en/filters";
 
 export const filters: typeof english = {
   title: "Filtres",
-  buttonWithCount: "Filtres, actifs : {{count}}",
+  buttonWithCount: "Filtres actifs : {{count}}",
   reset: "Effacer",
   showResults_one: "Voir {{count}} résultat",
   showResults_other: "Voir {{count, number}} résultats",
@@ -11,7 +11,7 @@ export const filters: typeof english = {
   kind: { title: "Afficher", all: "Tout", games: "Parties", tournaments: "Concours" },
   date: {
     title: "Quand",
-    any: "Tous les jours",
+    any: "Toutes les dates",
     today: "Aujourd’hui",
     weekend: "Week-end",
     custom: "Autres dates",
@@ -20,8 +20,9 @@ export const filters: typeof english = {
   },
   distance: {
     title: "Distance",
-    titleWithOrigin: "Distance de {{origin}}",
+    titleWithOrigin: "Autour de {{origin}}",
     any: "Sans limite",
+    maximum: "Distance maximale",
     needsOrigin: "Les distances se mesurent depuis un lieu enregistré ou depuis votre position.",
     chooseOrigin: "Choisir un lieu"
   },

@@ -6,7 +6,7 @@ export const forms: typeof english = {
   offline: "Vous êtes hors ligne. Votre saisie reste ici jusqu’au retour de la connexion.",
   change: "Changer",
   discard: {
-    title: "Abandonner votre saisie\u00a0?",
+    title: "Abandonner votre saisie ?",
     message: "Elle n’a pas été enregistrée et sera perdue.",
     confirm: "Abandonner",
     dismiss: "Continuer la saisie"
@@ -52,7 +52,7 @@ export const forms: typeof english = {
     repeat: "Répéter chaque semaine",
     repeatHint: "Le même jour, à la même heure",
     weeks: "Semaines",
-    lastGame: "Dernière partie\u00a0: {{date}}",
+    lastGame: "Dernière partie : {{date}}",
     notes: "Précisions (facultatif)",
     notesPlaceholder: "Niveau, boules à prêter, comment vous trouver…",
     changeNotice: "Les joueurs sont prévenus si l’horaire ou le terrain change."
@@ -61,8 +61,8 @@ export const forms: typeof english = {
     announceTitle: "Annoncer un concours",
     editTitle: "Modifier le concours",
     submit: "Annoncer le concours",
-    importSeason: "Toute une saison à annoncer\u00a0?",
-    importSeasonHint: "Importez-la d’un fichier CSV ou Excel",
+    importSeason: "Toute une saison à annoncer ?",
+    importSeasonHint: "Importez-la depuis un fichier CSV ou Excel",
     name: "Nom",
     namePlaceholder: "Par exemple, Grand Prix d’été",
     category: "Catégorie",
@@ -98,18 +98,18 @@ export const forms: typeof english = {
     pitch_name_required: "Donnez au terrain un nom que les joueurs reconnaîtront.",
     address_required: "Indiquez la rue ou la commune.",
     pin_imprecise: "Zoomez pour placer le repère sur le terrain.",
-    start_too_soon: "L’heure de début doit être dans 15 minutes au moins.",
-    start_too_far: "La date doit être dans un an au plus.",
-    last_week_too_far: "La dernière partie doit avoir lieu dans un an au plus.",
-    below_taken_seats: "Il y a déjà plus de joueurs inscrits que cela.",
+    start_too_soon: "L’heure de début doit être fixée au moins 15 minutes à l’avance.",
+    start_too_far: "La date ne peut pas être à plus d’un an.",
+    last_week_too_far: "La dernière partie ne peut pas être à plus d’un an.",
+    below_taken_seats: "Ce nombre est inférieur à celui des joueurs déjà inscrits.",
     too_many_guests: "Il n’y a pas assez de places pour autant d’invités.",
     name_required: "Donnez un nom au concours.",
     fee_invalid: "Indiquez un montant comme 10 ou 7,50, ou 0 si c’est gratuit.",
-    fee_too_high: "L’engagement est limité à 500\u00a0€, ou à l’équivalent en monnaie locale.",
+    fee_too_high: "L’engagement est limité à 500 €, ou à l’équivalent en monnaie locale.",
     phone_required: "Indiquez le numéro que les joueurs doivent appeler.",
     invalid_phone: "Ce numéro n’est pas valide. Pour un autre pays, commencez par + et son indicatif.",
     poster_unreadable:
-      "Impossible d’ouvrir cette image. Choisissez un JPEG ou un PNG\u00a0: peu de navigateurs lisent le HEIC.",
-    poster_too_large: "Même réduite, cette image dépasse 2\u00a0Mo. Choisissez-en une autre."
+      "Impossible d’ouvrir cette image. Choisissez un JPEG ou un PNG : peu de navigateurs lisent le HEIC.",
+    poster_too_large: "Même réduite, cette image dépasse 2 Mo. Choisissez-en une autre."
   }
 };

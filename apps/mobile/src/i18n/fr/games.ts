@@ -15,7 +15,7 @@ export const games: typeof english = {
   state: {
     organizing: "Vous organisez",
     joined: "Vous jouez",
-    waiting: "N° {{position}} en attente",
+    waiting: "N° {{position}} en attente",
     cancelled: "Annulée",
     past: "Déjà commencée"
   },
@@ -25,7 +25,7 @@ export const games: typeof english = {
     pastMessage: "Il n’est plus possible de rejoindre cette partie."
   },
   findAnother: "Trouver une autre partie",
-  notes: "Notes",
+  notes: "Précisions",
   notFound: "Cette partie n’est pas disponible",
   players: {
     title: "Joueurs",

@@ -11,10 +11,10 @@ export const map: typeof english = {
   },
   origin: { devicePosition: "vous" },
   marker: {
-    game_one: "Partie : {{name}}, {{when}}, {{count}} place libre",
-    game_other: "Partie : {{name}}, {{when}}, {{count}} places libres",
-    fullGame: "Partie : {{name}}, {{when}}, complet",
-    tournament: "Concours : {{name}}, {{when}}",
+    game_one: "Partie : {{name}}, {{when}}, {{count}} place libre",
+    game_other: "Partie : {{name}}, {{when}}, {{count}} places libres",
+    fullGame: "Partie : {{name}}, {{when}}, complet",
+    tournament: "Concours : {{name}}, {{when}}",
     group: "Groupe de {{counts}}"
   },
   count: {
@@ -33,7 +33,7 @@ export const map: typeof english = {
     zoomTitle_other: "{{count, number}} résultats sont groupés sur la carte",
     zoomMessage: "Zoomez ou cherchez une ville pour les afficher.",
     emptyTitle: "Pas encore de partie ici",
-    emptyMessage: "Proposez la première : les joueurs du coin la verront.",
+    emptyMessage: "Proposez la première : les joueurs du coin la verront.",
     emptyAction: "Proposer une partie",
     filteredTitle: "Aucun résultat ici",
     noTournamentsTitle: "Aucun concours trouvé",
@@ -54,7 +54,7 @@ export const map: typeof english = {
   },
   post: {
     button: "Publier",
-    title: "Qu’organisez-vous ?",
+    title: "Qu’organisez-vous ?",
     game: "Proposer une partie",
     gameDescription: "Trouvez des joueurs pour une partie amicale",
     tournament: "Annoncer un concours",

@@ -7,7 +7,7 @@ export const seasonImport: typeof english = {
   file: {
     section: "Fichier",
     choose: "Choisir un fichier CSV ou Excel",
-    limits: "500 lignes et 1\u00a0Mo au plus",
+    limits: "500 lignes et 1 Mo au plus",
     template: "Télécharger le modèle"
   },
   submit: "Vérifier le fichier",
@@ -20,8 +20,8 @@ export const seasonImport: typeof english = {
     invalid_one: "{{count}} à corriger",
     invalid_other: "{{count}} à corriger",
     invalidHint:
-      "Les lignes en erreur sont écartées. Corrigez-les puis réimportez le fichier\u00a0: rien n’est annoncé deux fois.",
-    ignoredColumns: "Colonnes non importées\u00a0: {{columns}}",
+      "Les lignes en erreur sont écartées. Corrigez-les puis réimportez le fichier : rien n’est annoncé deux fois.",
+    ignoredColumns: "Colonnes non importées : {{columns}}",
     dateOrder: "Dans ce fichier, 05/06 signifie",
     day_first: "5 juin",
     month_first: "6 mai",
@@ -51,42 +51,40 @@ export const seasonImport: typeof english = {
     entryFeeUnit: "Unité",
     description: "Description"
   },
-  problem: "{{column}}\u00a0: {{message}}",
+  problem: "{{column}} : {{message}}",
   problems: {
     missing: "cette case est vide.",
-    ambiguous: "«\u00a0{{value}}\u00a0» peut se lire de deux façons.",
-    ambiguousDate:
-      "dans «\u00a0{{value}}\u00a0», le jour et le mois semblent inversés. Écrivez le mois en lettres.",
+    ambiguous: "« {{value}} » peut se lire de deux façons.",
+    ambiguousDate: "dans « {{value}} », le jour et le mois semblent inversés. Écrivez le mois en lettres.",
     too_long: "ce texte est trop long.",
-    year_missing: "il manque l’année dans «\u00a0{{value}}\u00a0».",
-    weekday_mismatch: "dans «\u00a0{{value}}\u00a0», le jour de la semaine ne correspond pas à la date.",
-    start_too_soon: "«\u00a0{{value}}\u00a0» est passé, ou dans moins de 15 minutes.",
-    start_too_far: "«\u00a0{{value}}\u00a0» est dans plus d’un an.",
-    fee_too_high: "«\u00a0{{value}}\u00a0» dépasse la limite de 500\u00a0€ ou son équivalent.",
-    currency_mismatch: "«\u00a0{{value}}\u00a0» n’est pas dans la monnaie du pays du terrain.",
+    year_missing: "il manque l’année dans « {{value}} ».",
+    weekday_mismatch: "dans « {{value}} », le jour de la semaine ne correspond pas à la date.",
+    start_too_soon: "« {{value}} » est passé, ou dans moins de 15 minutes.",
+    start_too_far: "« {{value}} » est dans plus d’un an.",
+    fee_too_high: "« {{value}} » dépasse la limite de 500 € ou son équivalent.",
+    currency_mismatch: "« {{value}} » n’est pas dans la monnaie du pays du terrain.",
     extra_cells: "Cette ligne a plus de cases qu’il n’y a de titres de colonnes."
   },
   invalidValues: {
-    date: "«\u00a0{{value}}\u00a0» n’est pas une date valide.",
-    time: "«\u00a0{{value}}\u00a0» n’est pas une heure. Écrivez par exemple 14h30.",
-    name: "«\u00a0{{value}}\u00a0» contient des caractères impossibles à afficher.",
-    format: "«\u00a0{{value}}\u00a0» n’est pas tête-à-tête, doublette, triplette, mêlée ou autre.",
-    category: "«\u00a0{{value}}\u00a0» n’est pas ouvert à tous, féminin, vétérans, jeunes, mixte ou autre.",
-    entryFee:
-      "«\u00a0{{value}}\u00a0» n’est pas un montant. Écrivez par exemple 7,50 ou «\u00a0gratuit\u00a0».",
-    entryFeeUnit: "«\u00a0{{value}}\u00a0» n’est ni «\u00a0par équipe\u00a0» ni «\u00a0par joueur\u00a0».",
+    date: "« {{value}} » n’est pas une date valide.",
+    time: "« {{value}} » n’est pas une heure. Écrivez par exemple 14h30.",
+    name: "« {{value}} » contient des caractères impossibles à afficher.",
+    format: "« {{value}} » n’est pas tête-à-tête, doublette, triplette, mêlée ou autre.",
+    category: "« {{value}} » n’est pas ouvert à tous, féminin, vétérans, jeunes, mixte ou autre.",
+    entryFee: "« {{value}} » n’est pas un montant. Écrivez par exemple 7,50 ou « gratuit ».",
+    entryFeeUnit: "« {{value}} » n’est ni « par équipe » ni « par joueur ».",
     description: "ce texte contient des caractères impossibles à afficher."
   },
   fileErrors: {
     file_required: "Choisissez le fichier de votre saison.",
     season_file_too_large:
-      "Ce fichier dépasse 1\u00a0Mo. Ne gardez que la feuille des concours, ou enregistrez-le en CSV.",
+      "Ce fichier dépasse 1 Mo. Ne gardez que la feuille des concours, ou enregistrez-le en CSV.",
     season_too_many_rows: "Ce fichier a plus de 500 lignes. Coupez-le en deux.",
     season_file_unreadable: "Ce fichier est illisible. Enregistrez-le en CSV ou en classeur Excel (.xlsx).",
     season_file_empty: "Ce fichier ne contient aucun concours.",
     season_several_sheets:
       "Plusieurs feuilles contiennent des concours. Gardez une seule feuille par fichier.",
-    season_columns_missing: "Il manque ces titres de colonnes\u00a0: {{columns}}.",
-    season_columns_repeated: "Ces colonnes apparaissent plusieurs fois\u00a0: {{columns}}."
+    season_columns_missing: "Il manque ces titres de colonnes : {{columns}}.",
+    season_columns_repeated: "Ces colonnes apparaissent plusieurs fois : {{columns}}."
   }
 };

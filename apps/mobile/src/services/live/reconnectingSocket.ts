@@ -27,7 +27,7 @@ export function openReconnectingSocket(options: ReconnectingSocketOptions): Reco
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function connect(): void {
+  function openSocket(): void {
     socket = options.createSocket();
     socket.onopen = () => {
       isOpen = true;
@@ -37,13 +37,13 @@ export function openReconnectingSocket(options: ReconnectingSocketOptions): Reco
     socket.onmessage = (event: MessageEvent<string>) => options.onMessage(event.data);
     socket.onclose = () => {
       isOpen = false;
-      retryTimer = setTimeout(connect, calculateRetryDelayMs(failureCount));
+      retryTimer = setTimeout(openSocket, calculateRetryDelayMs(failureCount));
       failureCount += 1;
       options.onDisconnect();
     };
   }
 
-  connect();
+  openSocket();
 
   return {
     send(data) {

@@ -30,7 +30,7 @@ async function createReminderChannel(): Promise<void> {
 }
 
 /** Android 13 reports a permission that was never requested as denied, so `canAskAgain` decides. */
-function toPermission({
+function convertPermission({
   granted,
   canAskAgain
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
@@ -40,7 +40,7 @@ function toPermission({
 
 async function requestPermission(): Promise<NotificationPermission> {
   await createReminderChannel();
-  return toPermission(await Notifications.requestPermissionsAsync());
+  return convertPermission(await Notifications.requestPermissionsAsync());
 }
 
 async function openExactAlarmSettings(): Promise<void> {
@@ -81,7 +81,7 @@ function subscribeToTaps(listener: (path: string | null) => void): () => void {
 }
 
 export const deviceNotifications: NotificationService = {
-  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
   requestPermission,
   openPermissionSettings: () => Linking.openSettings(),
   openExactAlarmSettings:

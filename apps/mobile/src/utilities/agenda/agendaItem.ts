@@ -1,4 +1,5 @@
 import type { Schemas } from "@/api/client";
+import { getItemPath } from "@/utilities/details/detailItem";
 
 export type AgendaItem = Schemas["AgendaGame"] | Schemas["AgendaTournament"];
 
@@ -7,8 +8,8 @@ export function getDetail(item: AgendaItem): Schemas["GameDetail"] | Schemas["To
 }
 
 /** The item's route, which also identifies it across both kinds. */
-export function getItemPath(item: AgendaItem): string {
-  return `/${item.kind}/${encodeURIComponent(getDetail(item).id)}`;
+export function getAgendaItemPath(item: AgendaItem): string {
+  return getItemPath({ kind: item.kind, id: getDetail(item).id });
 }
 
 export function getStartTime(item: AgendaItem): number {

@@ -1,6 +1,6 @@
 import { formatDay } from "@/utilities/format/dates";
 
-import { getDetail, getItemPath, type AgendaItem } from "./agendaItem";
+import { getDetail, getAgendaItemPath, type AgendaItem } from "./agendaItem";
 
 export type AgendaRow =
   { type: "day"; key: string; title: string } | { type: "item"; key: string; item: AgendaItem };
@@ -10,7 +10,7 @@ export function groupByDay(items: AgendaItem[], now: Date): AgendaRow[] {
   const titles = items.map((item) => formatDay(getDetail(item), now));
   return items.flatMap((item, index): AgendaRow[] => {
     const title = titles[index] ?? "";
-    const itemRow: AgendaRow = { type: "item", key: getItemPath(item), item };
+    const itemRow: AgendaRow = { type: "item", key: getAgendaItemPath(item), item };
     return title === titles[index - 1]
       ? [itemRow]
       : [{ type: "day", key: `day ${itemRow.key}`, title }, itemRow];

@@ -5,8 +5,14 @@ export const DATE_RANGES = ["any", "today", "weekend", "custom"] as const;
 export const ROLES = ["all", "organizing", "joined", "following"] as const;
 export const FORMATS = ["singles", "doubles", "triples", "melee", "other"] as const;
 export const CATEGORIES = ["open", "women", "veterans", "youth", "mixed", "other"] as const;
+export const DISTANCE_RANGE_KM = { min: 1, max: 100 } as const;
 
 const dateSchema = v.pipe(v.string(), v.isoDate());
+const distanceSchema = v.pipe(
+  v.number(),
+  v.minValue(DISTANCE_RANGE_KM.min),
+  v.maxValue(DISTANCE_RANGE_KM.max)
+);
 
 export const filtersSchema = v.object({
   kind: v.fallback(v.picklist(KINDS), "all"),
@@ -14,7 +20,7 @@ export const filtersSchema = v.object({
   /** Both days are included. Read only when `dateRange` is "custom". */
   customDates: v.fallback(v.nullable(v.object({ first: dateSchema, last: dateSchema })), null),
   role: v.fallback(v.picklist(ROLES), "all"),
-  maxDistanceKm: v.fallback(v.nullable(v.pipe(v.number(), v.minValue(1), v.maxValue(100))), null),
+  maxDistanceKm: v.fallback(v.nullable(distanceSchema), null),
   formats: v.fallback(v.array(v.picklist(FORMATS)), []),
   freeSeatsOnly: v.fallback(v.boolean(), false),
   categories: v.fallback(v.array(v.picklist(CATEGORIES)), []),

@@ -58,8 +58,6 @@ export function createGameSchema(values: GameFormValues, context: StartContext) 
   );
 }
 
-export type GameFields = v.InferOutput<ReturnType<typeof createGameSchema>>;
-
 export function createEmptyGameValues(now: Date): GameFormValues {
   return {
     pitch: null,

@@ -59,8 +59,6 @@ export function createTournamentSchema(values: TournamentFormValues, context: St
   );
 }
 
-export type TournamentFields = v.InferOutput<ReturnType<typeof createTournamentSchema>>;
-
 export function createEmptyTournamentValues(now: Date): TournamentFormValues {
   return {
     name: "",

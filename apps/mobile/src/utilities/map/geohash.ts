@@ -5,7 +5,7 @@ import type { Coordinates } from "@/utilities/geo/coordinates";
 import type { Bounds } from "./bounds";
 
 /** About 5 km: the most that a read request may reveal of the visible area. */
-export const VIEWPORT_CELL_LENGTH = 5;
+const VIEWPORT_CELL_LENGTH = 5;
 /** About 30 km: the most that a request may reveal of a saved place or of the device's position. */
 export const PRIVATE_CELL_LENGTH = 4;
 

@@ -1,12 +1,12 @@
 import { t } from "i18next";
 
 import type { Reminder } from "@/services/notifications/types";
-import { getDetail, getItemPath, getStartTime, type AgendaItem } from "@/utilities/agenda/agendaItem";
+import { getDetail, getAgendaItemPath, getStartTime, type AgendaItem } from "@/utilities/agenda/agendaItem";
 import { formatTime } from "@/utilities/format/dates";
 import { joinFacts } from "@/utilities/format/joinFacts";
 
 /** iOS keeps 64 pending notifications and drops the rest. Later items get theirs at a later sync. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 const ATTENDING_ROLES: AgendaItem["role"][] = ["organizing", "joined", "following"];
 
@@ -14,8 +14,8 @@ function createReminder(item: AgendaItem, leadMinutes: number): Reminder {
   const detail = getDetail(item);
   const name = item.kind === "game" ? item.game.pitchName : item.tournament.name;
   return {
-    notificationId: getItemPath(item),
-    path: getItemPath(item),
+    notificationId: getAgendaItemPath(item),
+    path: getAgendaItemPath(item),
     fireAt: getStartTime(item) - leadMinutes * 60_000,
     title: t(`agenda:reminders.${item.kind}Title`, { name, time: formatTime(detail) }),
     body: joinFacts(t(`format.${detail.format}`), detail.address)

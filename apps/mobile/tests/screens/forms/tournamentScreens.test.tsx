@@ -55,6 +55,15 @@ describe("announcing", () => {
     expect(api.state.tournaments).toMatchObject([{ posterUrl: expect.any(String) }]);
   });
 
+  it("cannot be submitted while the poster is being resized", async () => {
+    jest.mocked(pickPoster).mockReturnValue(new Promise(() => {}));
+    await renderFilledForm();
+
+    await pressButton(/Add a poster/);
+
+    expect(screen.getByRole("button", { name: "Announce tournament" })).toBeDisabled();
+  });
+
   it.each([
     ["Name", " ", /Give the tournament a name/],
     ["Entry fee (EUR)", "dix", /Enter an amount/],

@@ -3,7 +3,7 @@ import { createGame } from "../../../dev/inMemoryApi/factories";
 import { renderApp } from "../../support/renderApp";
 
 export const CAMILLE = { id: "user-camille", displayName: "Camille", guestCount: 0 };
-export const KARIM = { id: "user-karim", displayName: "Karim", guestCount: 0 };
+const KARIM = { id: "user-karim", displayName: "Karim", guestCount: 0 };
 /** The signed-in user. */
 export const FANNY = { id: "user-fanny", displayName: "Fanny", guestCount: 0 };
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createGame, createTournament } from "../../../dev/inMemoryApi/factories";
 import {
@@ -10,6 +10,7 @@ import {
   renderMap,
   withinResults
 } from "../../support/mapScreen";
+import { advanceTime } from "../../support/renderApp";
 
 const openGame = createGame();
 const fullGame = createGame({ id: "full", pitchName: "Clos Jouve", totalPlayers: 2, lat: 45.755 });
@@ -125,6 +126,16 @@ describe("distance", () => {
     await renderMap(options);
 
     expect(screen.getByTestId("map").props.circle).toMatchObject({ center: LYON, radiusKm: 5 });
+  });
+
+  it("takes a distance between the presets from the slider", async () => {
+    await renderMap(options);
+    await pressMapControl("button", "Filters, 1 active");
+
+    fireEvent(screen.getByLabelText("Maximum distance"), "valueChange", 37);
+    await advanceTime(250);
+
+    expect(screen.getByTestId("map").props.circle).toMatchObject({ radiusKm: 37 });
   });
 
   it("requests coarse cells without the token, even for a user with blocks", async () => {

@@ -9,14 +9,10 @@ function isSignInComplete(): boolean {
 }
 
 /** Runs `action` now for a signed-in user. For a visitor, opens Sign-in and runs it once that succeeds. */
-function requireSignIn(action: () => void): void {
+export function requireSignIn(action: () => void): void {
   if (isSignInComplete()) return action();
   pendingAction = action;
   router.navigate("/sign-in");
-}
-
-export function useRequireSignIn(): (action: () => void) => void {
-  return requireSignIn;
 }
 
 /** The Sign-in screen calls this when it unmounts, however it was closed. */

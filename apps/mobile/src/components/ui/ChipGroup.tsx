@@ -1,7 +1,8 @@
 import { View } from "react-native";
 
-import { Chip } from "@/components/ui";
 import { createStyles, spacing } from "@/theme";
+
+import { Chip } from "./Chip";
 
 interface ChipGroupProps<Value> {
   /** Names the group for screen readers. */
@@ -9,7 +10,7 @@ interface ChipGroupProps<Value> {
   values: readonly Value[];
   getLabel: (value: Value) => string;
   /** One value makes the chips radio buttons, and an array makes them checkboxes. */
-  selection: Value | Value[];
+  selection: Value | Value[] | null;
   onPress: (value: Value) => void;
 }
 
