@@ -16,7 +16,7 @@ export const defaultVariant: Variant = {
   palette: 1
 };
 
-export const darkVariant: Variant = { ...defaultVariant, name: "dark", colorScheme: "dark" };
+const darkVariant: Variant = { ...defaultVariant, name: "dark", colorScheme: "dark" };
 
 export const variants: Variant[] = [
   defaultVariant,
