@@ -7,7 +7,7 @@ import { usePitchDraft } from "@/hooks/pitchPicker/usePitchDraft";
 import type { Pitch } from "@/utilities/forms/pitch";
 
 import { PitchDetailsPanel } from "./PitchDetailsPanel";
-import { PitchMap } from "./PitchMap";
+import { PitchPickerMap } from "./PitchPickerMap";
 
 interface PitchPickerModalProps {
   initialPitch: Pitch | null;
@@ -36,7 +36,7 @@ export function PitchPickerModal({
       onRequestClose={requestClose}
     >
       <Screen title={t("pitch.choose")} onBack={requestClose} isScrollable={false}>
-        <PitchMap controller={controller} />
+        <PitchPickerMap controller={controller} />
         <PitchDetailsPanel controller={controller} isNameRequired={isNameRequired} onConfirm={onConfirm} />
       </Screen>
       <DiscardSheet {...discardSheet.sheetProps} onDiscard={() => discardSheet.closeThen(onClose)} />

@@ -6,11 +6,10 @@ import { useServices } from "@/providers/ServicesProvider";
 import { refreshDevicePosition } from "@/stores/devicePositionStore";
 import { useMapStore } from "@/stores/mapStore";
 import { useSelectedPlace } from "@/stores/savedPlacesStore";
-import { type MapCamera, ZOOM } from "@/utilities/map/viewport";
+import { WORLD_CAMERA, ZOOM, type MapCamera } from "@/utilities/map/viewport";
 
 /** A first fix can take far longer indoors. It still sets the distance origin when it arrives. */
 const POSITION_TIMEOUT_MS = 3_000;
-const WORLD_CAMERA: MapCamera = { center: { lat: 35, lng: 5 }, zoom: ZOOM.world };
 
 /** Calls `onResolve` once: the device's position, the selected place, the last area, or the server's guess. */
 export function useOpeningCamera(onResolve: (camera: MapCamera) => void): void {

@@ -3,7 +3,7 @@ import type { PlaceResult } from "@/api/placeSearch";
 import { calculateDistanceKm, type Coordinates } from "@/utilities/geo/coordinates";
 import { findNearest } from "@/utilities/geo/findNearest";
 import { wrapLongitude } from "@/utilities/map/mercator";
-import { ZOOM, type MapCamera } from "@/utilities/map/viewport";
+import { WORLD_CAMERA, ZOOM, type MapCamera } from "@/utilities/map/viewport";
 
 import { MAX_PITCH_NAME_LENGTH, type Pitch } from "./pitch";
 
@@ -11,7 +11,6 @@ import { MAX_PITCH_NAME_LENGTH, type Pitch } from "./pitch";
 const SNAP_DISTANCE_KM = 0.005;
 /** The pin can be adjusted this far and still be at the chosen place. */
 const SAME_PLACE_DISTANCE_KM = 0.5;
-const WORLD_CAMERA: MapCamera = { center: { lat: 45, lng: 5 }, zoom: ZOOM.world };
 
 type ChosenPlace = Pick<Pitch, "pitchName" | "address" | "lat" | "lng" | "timeZone">;
 

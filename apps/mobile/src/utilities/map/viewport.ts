@@ -30,6 +30,9 @@ export const ZOOM = {
   max: 18
 } as const;
 
+/** Where a map opens when nothing is known of the user. */
+export const WORLD_CAMERA: MapCamera = { center: { lat: 35, lng: 5 }, zoom: ZOOM.world };
+
 /** Returns the coordinates that lie `offset` pixels from the camera's center. */
 export function offsetCenter({ center, zoom }: MapCamera, offset: Point): Coordinates {
   const { x, y } = projectCoordinates(center, zoom);

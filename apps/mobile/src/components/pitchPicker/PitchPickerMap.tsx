@@ -16,7 +16,7 @@ import { KnownPitchChips } from "./KnownPitchChips";
 import { createKnownPitchMarker, getKnownPitchId } from "./KnownPitchMarker";
 import { PitchMapControls } from "./PitchMapControls";
 
-export function PitchMap({ controller }: { controller: PitchDraftController }) {
+export function PitchPickerMap({ controller }: { controller: PitchDraftController }) {
   const { t } = useTranslation("forms");
   const styles = useStyles();
   const isWide = useIsWideLayout();
