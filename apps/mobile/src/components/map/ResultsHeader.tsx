@@ -72,5 +72,5 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: layout.gutter,
     gap: spacing.sm
   },
-  texts: { flex: 1, paddingVertical: spacing.xs }
+  texts: { flex: 1, paddingVertical: spacing.sm }
 }));

@@ -6,6 +6,7 @@ import { createPlaceSearchQuery, type PlaceResult } from "@/api/placeSearch";
 import { CardListSkeleton, EmptyState, ErrorState, Notice } from "@/components/ui";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useApi } from "@/providers/ServicesProvider";
+import { createStyles, spacing } from "@/theme";
 import type { Coordinates } from "@/utilities/geo/coordinates";
 
 import { PlaceResultList } from "./PlaceResultList";
@@ -20,6 +21,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ text, biasCenter, onSelect }: SearchResultsProps) {
   const { t } = useTranslation("search");
+  const styles = useStyles();
   const searchedText = useDebouncedValue(text, DEBOUNCE_MS);
   const search = useQuery(createPlaceSearchQuery(useApi(), searchedText, biasCenter));
 
@@ -29,7 +31,7 @@ export function SearchResults({ text, biasCenter, onSelect }: SearchResultsProps
   if (search.data.length > 0) return <PlaceResultList results={search.data} onSelect={onSelect} />;
   if (search.isPlaceholderData) return <CardListSkeleton />;
   return (
-    <View>
+    <View style={styles.noResult}>
       <EmptyState
         icon="search"
         title={t("noResultTitle", { text: searchedText })}
@@ -38,3 +40,5 @@ export function SearchResults({ text, biasCenter, onSelect }: SearchResultsProps
     </View>
   );
 }
+
+const useStyles = createStyles(() => ({ noResult: { paddingTop: spacing.xxl } }));

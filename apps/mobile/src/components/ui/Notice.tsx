@@ -1,10 +1,12 @@
 import { View } from "react-native";
 
-import { createStyles, radius, spacing, tones, useTheme, type Tone } from "@/theme";
+import { createStyles, getTextScale, radius, spacing, tones, useTheme, type Tone } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const ICON_SIZE = 20;
 
 interface NoticeProps {
   icon: IconName;
@@ -21,7 +23,9 @@ export function Notice({ icon, message, title, tone = "neutral", action }: Notic
   const { background, foreground } = tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={20} color={foreground} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={ICON_SIZE} color={foreground} />
+      </View>
       <View style={styles.texts}>
         {title ? (
           <Text variant="bodyStrong" color={foreground}>
@@ -52,6 +56,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: radius.lg
   },
+  // Centers the icon on the first text line at every text scale.
+  icon: { justifyContent: "center", height: ICON_SIZE * getTextScale() },
   texts: { flex: 1 },
   action: { alignSelf: "flex-start", justifyContent: "center", minHeight: 44, marginBottom: -spacing.sm }
 }));

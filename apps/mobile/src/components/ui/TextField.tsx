@@ -52,8 +52,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.lg
+    borderRadius: radius.lg,
+    outlineColor: colors.accentText
   },
   multiline: { minHeight: 96, textAlignVertical: "top" },
-  invalid: { borderColor: colors.danger }
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger }
 }));

@@ -44,7 +44,7 @@ export const help = {
     items: [
       {
         title: "Browsing the map",
-        text: "You need no account. To load games, the app sends the area that the map shows, in squares about 5 km wide or larger, and the text you search for. Our logs keep neither of them, nor your IP address. When the app has no other starting point, our own server estimates your region from your IP address and keeps nothing of it."
+        text: "You need no account. To load games, the app sends the area that the map shows, in squares about 5 km wide or larger, and the text you search for. Our logs keep neither of them, nor your IP address. When the app has no other starting point, our own server estimates your region from your IP address and keeps nothing of it."
       },
       {
         title: "Your account",
@@ -79,9 +79,9 @@ export const help = {
   credits: {
     title: "Credits",
     introduction: "Cochonnet is built on open data and free software. Thank you to those who make them.",
-    geoNames: "Towns and their names, CC BY 4.0",
-    timeZones: "Time zones, © OpenStreetMap contributors, ODbL",
-    ipGeolocation: "Rough region of an IP address, CC BY 4.0",
+    geoNames: "Towns and their names, CC BY 4.0",
+    timeZones: "Time zones, © OpenStreetMap contributors, ODbL",
+    ipGeolocation: "Rough region of an IP address, CC BY 4.0",
     googleMaps: "Map and map data",
     manrope: "Typeface, SIL Open Font License",
     ionicons: "Icons, MIT License"

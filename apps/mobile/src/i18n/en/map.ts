@@ -15,8 +15,8 @@ export const map = {
   count: {
     games_one: "{{count}} game",
     games_other: "{{count, number}} games",
-    tournaments_one: "{{count}} tournament",
-    tournaments_other: "{{count, number}} tournaments"
+    tournaments_one: "{{count}} tournament",
+    tournaments_other: "{{count, number}} tournaments"
   },
   results: {
     loadingTitle: "Looking for games…",

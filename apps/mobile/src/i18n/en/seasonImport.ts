@@ -5,7 +5,7 @@ export const seasonImport = {
   file: {
     section: "File",
     choose: "Choose a CSV or Excel file",
-    limits: "Up to 500 rows and 1 MB",
+    limits: "Up to 500 rows and 1 MB",
     template: "Download the template"
   },
   submit: "Check the file",

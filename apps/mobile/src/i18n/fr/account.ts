@@ -55,7 +55,7 @@ export const account: typeof english = {
       joined: "Vos places sont libérées et vos rappels s’arrêtent.",
       device: "Vos lieux enregistrés et vos réglages restent sur cet appareil."
     },
-    confirmationLabel: "Saisissez SUPPRIMER pour confirmer",
+    confirmationLabel: "Tapez « SUPPRIMER » pour confirmer",
     submit: "Supprimer mon compte",
     signedOutTitle: "Connectez-vous pour supprimer votre compte",
     signedOutMessage: "Utilisez le même compte Apple ou Google que dans l’application.",

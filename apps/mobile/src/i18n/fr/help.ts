@@ -47,7 +47,7 @@ export const help: typeof english = {
     items: [
       {
         title: "Consulter la carte",
-        text: "Aucun compte n’est nécessaire. Pour charger les parties, l’application envoie la zone affichée, par carrés d’environ 5 km ou plus, et le texte que vous recherchez. Nos journaux ne conservent ni l’un ni l’autre, ni votre adresse IP. Faute d’autre point de départ, notre propre serveur estime votre région d’après votre adresse IP et n’en garde rien."
+        text: "Aucun compte n’est nécessaire. Pour charger les parties, l’application envoie la zone affichée, par carrés d’environ 5 km ou plus, et le texte que vous recherchez. Nos journaux ne conservent ni l’un ni l’autre, ni votre adresse IP. Faute d’autre point de départ, notre propre serveur estime votre région d’après votre adresse IP et n’en garde rien."
       },
       {
         title: "Votre compte",
@@ -83,9 +83,9 @@ export const help: typeof english = {
     title: "Crédits",
     introduction:
       "Cochonnet repose sur des données ouvertes et des logiciels libres. Merci à celles et ceux qui les font.",
-    geoNames: "Communes et leurs noms, CC BY 4.0",
-    timeZones: "Fuseaux horaires, © les contributeurs d’OpenStreetMap, ODbL",
-    ipGeolocation: "Région approximative d’une adresse IP, CC BY 4.0",
+    geoNames: "Communes et leurs noms, CC BY 4.0",
+    timeZones: "Fuseaux horaires, © les contributeurs d’OpenStreetMap, ODbL",
+    ipGeolocation: "Région approximative d’une adresse IP, CC BY 4.0",
     googleMaps: "Carte et données cartographiques",
     manrope: "Police de caractères, SIL Open Font License",
     ionicons: "Icônes, licence MIT"

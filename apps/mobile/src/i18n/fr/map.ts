@@ -20,8 +20,8 @@ export const map: typeof english = {
   count: {
     games_one: "{{count}} partie",
     games_other: "{{count, number}} parties",
-    tournaments_one: "{{count}} concours",
-    tournaments_other: "{{count, number}} concours"
+    tournaments_one: "{{count}} concours",
+    tournaments_other: "{{count, number}} concours"
   },
   results: {
     loadingTitle: "Recherche des parties…",
@@ -41,7 +41,7 @@ export const map: typeof english = {
     filteredAction: "Effacer les filtres",
     offlineTitle: "Cette zone n’est pas chargée",
     offlineMessage: "Elle s’affichera toute seule dès le retour de la connexion.",
-    errorTitle: "Les parties n’ont pas pu être chargées",
+    errorTitle: "Chargement impossible",
     errorMessage: "Un problème est survenu de notre côté. Veuillez réessayer."
   },
   summary: {

@@ -10,7 +10,8 @@ export const signIn: typeof english = {
   signingIn: "Connexion en cours…",
   providerFailed: "La connexion n’a pas abouti. Veuillez réessayer.",
   offline: "Vous êtes hors ligne. Retrouvez du réseau pour vous connecter.",
-  privacyNote: "Les joueurs ne voient que votre nom affiché. Nous ne conservons jamais votre adresse e-mail.",
+  privacyNote:
+    "Les joueurs ne voient que votre nom affiché. Nous ne conservons jamais votre adresse électronique.",
   name: {
     title: "Comment vous appelle-t-on ?",
     message: "Pour que les autres joueurs sachent qui chercher sur le terrain.",

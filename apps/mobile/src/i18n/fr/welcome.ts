@@ -12,8 +12,7 @@ export const welcome: typeof english = {
     },
     tournaments: {
       title: "Suivez les concours des clubs",
-      message:
-        "Une coupe signale un concours. Ouvrez-le pour voir l’affiche, suivez-le pour le garder dans votre agenda."
+      message: "Une coupe signale un concours. Voyez son affiche et suivez-le dans votre agenda."
     },
     post: {
       title: "Pas de partie ? Lancez la première",
