@@ -12,11 +12,11 @@ export function exitWithMessage(message: string): never {
 
 export function checkServerPrerequisites(): void {
   if (!which.sync("poetry", { nothrow: true })) {
-    exitWithMessage("Poetry is not on PATH. Install Poetry 2, then run: poetry -C apps/api install");
+    exitWithMessage("Poetry is not on PATH. Install Poetry 2, then run: (cd apps/api && poetry install)");
   }
   const importCheck = spawnSync("poetry", ["-C", "apps/api", "run", "python", "-c", "import cochonnet"]);
   if (importCheck.status !== 0) {
-    exitWithMessage("The server's packages are not installed. Run: poetry -C apps/api install");
+    exitWithMessage("The server's packages are not installed. Run: (cd apps/api && poetry install)");
   }
 }
 
