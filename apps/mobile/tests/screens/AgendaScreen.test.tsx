@@ -50,6 +50,12 @@ it.each([
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
+it("does not repeat the pitch's name in its address", async () => {
+  await renderAgenda({ games: [joinedGame] });
+
+  expect(await screen.findByText("Doubles · Lyon")).toBeOnTheScreen();
+});
+
 it("keeps past items behind the Past toggle", async () => {
   await renderAgenda({ games: [pastGame] });
   await screen.findByText(/Nothing planned/);

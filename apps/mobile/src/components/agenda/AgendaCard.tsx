@@ -26,6 +26,14 @@ const marksByChange: Record<AgendaItem["unseenChanges"][number], { icon: IconNam
   seat_available: { icon: "flash", tone: "accent" }
 };
 
+/** The card's title already names the pitch. */
+function removePitchName({ address, pitchName }: { address: string; pitchName: string }): string {
+  return address
+    .split(", ")
+    .filter((part) => part !== pitchName)
+    .join(", ");
+}
+
 export function AgendaCard({ item, onPress }: { item: AgendaItem; onPress: () => void }) {
   const { t } = useTranslation(["agenda", "common"]);
   const styles = useStyles();
@@ -39,7 +47,7 @@ export function AgendaCard({ item, onPress }: { item: AgendaItem; onPress: () =>
       item.kind === "tournament" && formatTime(detail),
       formatTimeZoneHint(detail) && t("localTime"),
       t(`common:format.${detail.format}`),
-      detail.address
+      item.kind === "game" ? removePitchName(item.game) : detail.address
     ),
     badge: isCancelled ? (
       <Badge label={t("cancelled")} tone="danger" />
