@@ -3,6 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { search } from "@/i18n/en/search";
 
 import { defineRoute } from "../../../dev/inMemoryApi/defineRoute";
+import { createGame } from "../../../dev/inMemoryApi/factories";
 import { pressButton } from "../../support/controls";
 import { KNOWN_PITCH, listRequests, renderForm, typeText } from "../../support/forms";
 import { advanceTime } from "../../support/renderApp";
@@ -35,6 +36,9 @@ it("reads the start time in the zone of the pitch", async () => {
   const { api } = await openPicker();
   const area = { timeZone: "Asia/Bangkok", countryCode: "TH", currency: "THB", towns: [] };
   api.overrideRoute(defineRoute("get", "/geocode/reverse", () => area));
+  api.overrideRoute(
+    defineRoute("post", "/games", ({ body }) => createGame({ ...body, timeZone: area.timeZone }))
+  );
   await panMap({ lat: 13.73, lng: 100.54 });
   await typeText("Pitch name", "Lumphini");
   await typeText("Address", "Bangkok");
@@ -43,7 +47,9 @@ it("reads the start time in the zone of the pitch", async () => {
   expect(screen.getByText("Local time at the pitch (UTC+7)")).toBeOnTheScreen();
   await pressButton("Post game");
 
-  expect(api.state.games).toMatchObject([{ startAt: "2027-06-02T11:00:00.000Z" }]);
+  expect(listRequests(api, "POST", "/games")).toMatchObject([
+    { body: { startAt: "2027-06-02T11:00:00.000Z" } }
+  ]);
 });
 
 it("fills the name from the marker of a known pitch", async () => {
