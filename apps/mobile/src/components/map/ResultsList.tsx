@@ -43,6 +43,8 @@ export function ResultsList({ model: { results, selection }, List, style }: Resu
       // A new key scrolls back to the top.
       key={selection.pitchContent ? "pitch" : "area"}
       testID="results"
+      // The keyboard can scroll the list even when it holds no control.
+      tabIndex={0}
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderCard}
