@@ -3,6 +3,8 @@ import { Platform } from "react-native";
 
 import { deviceNotifications } from "@/services/notifications/deviceNotifications";
 
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
