@@ -8,6 +8,16 @@ import type { Variant } from "./variants";
 
 const DEFAULT_FONT_SIZE = 16;
 
+/** Runs in the page. react-native-web gives a modal its dialog role once its opening animation has ended. */
+function isPageSettled(): boolean {
+  const isModalOpening = document.querySelector("[aria-modal]") && !document.querySelector("[role=dialog]");
+  const isAnimating = document
+    .getAnimations()
+    .some(({ playState, effect }) => playState === "running" && effect?.getTiming().iterations !== Infinity);
+  const areImagesLoaded = [...document.images].every((image) => image.complete || !image.checkVisibility());
+  return document.fonts.status === "loaded" && areImagesLoaded && !isModalOpening && !isAnimating;
+}
+
 export async function showScene(page: Page, scene: Scene, variant: Variant): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send("Page.setFontSizes", {
@@ -23,9 +33,5 @@ export async function showScene(page: Page, scene: Scene, variant: Variant): Pro
         stores: { ...stores, settings: { palette: variant.palette, ...stores?.settings } }
       })
   });
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === "loaded" &&
-      [...document.images].every((image) => image.complete || !image.checkVisibility())
-  );
+  await page.waitForFunction(isPageSettled);
 }
