@@ -22,14 +22,19 @@ test("acceptance 8: a followed tournament is in the agenda until it is unfollowe
 });
 
 test("a double click enlarges the full-screen poster", async ({ page }) => {
+  await page.clock.install();
   await openApp(page, await findSampleTournamentPath(await createUser()));
   await pressButton(page, "View the poster full screen");
   const poster = page
     .getByRole("dialog")
     .getByRole("img", { name: /^Poster of/ })
     .last();
+  await poster.waitFor();
 
+  // The clock is paused, so that a slow machine cannot exceed the gesture's 500 ms between clicks.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await page.getByRole("dialog").dblclick();
+  await page.clock.resume();
 
   await expect.poll(async () => (await poster.boundingBox())?.width).toBe(390 * 2.5);
 });
