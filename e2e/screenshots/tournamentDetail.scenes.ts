@@ -16,7 +16,6 @@ export const tournamentDetailScenes: Scene[] = [
       await openSampleTournament(context);
       await pressButton(context.page, context.messages.tournaments.poster.open);
       await context.page.getByRole("dialog").waitFor();
-      await context.page.getByRole("dialog").waitFor();
     }
   },
   {

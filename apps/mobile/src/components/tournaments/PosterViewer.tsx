@@ -28,7 +28,6 @@ export function PosterViewer({ name, source, placeholder, onClose }: PosterViewe
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={label}
       onRequestClose={onClose}
     >
