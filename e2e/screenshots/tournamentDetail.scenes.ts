@@ -15,7 +15,9 @@ export const tournamentDetailScenes: Scene[] = [
     show: async (context) => {
       await openSampleTournament(context);
       await pressButton(context.page, context.messages.tournaments.poster.open);
-      await context.page.getByRole("dialog").waitFor();
+      // The loading indicator that precedes the viewer is a dialog too.
+      const name = context.messages.tournaments.poster.zoomIn;
+      await context.page.getByRole("dialog").getByRole("button", { name }).waitFor();
     }
   },
   {
